@@ -1,0 +1,89 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import globals from 'globals';
+
+const TESTS = ['**/*.test.{js,jsx}', '**/testing/**'];
+
+// Each app layer, and the layers that it may import besides core and domain.
+const APP_LAYERS = {
+  navigation: ['screens', 'hooks', 'components', 'styles'],
+  screens: ['hooks', 'components', 'styles'],
+  hooks: ['store', 'services'],
+  store: ['services'],
+  services: [],
+  components: ['styles'],
+  styles: [],
+  core: [],
+};
+
+const importDirection = [
+  ...Object.entries(APP_LAYERS).map(([layer, allowed]) => ({
+    target: `./app/src/${layer}`,
+    from: './app/src',
+    except: [layer, 'core', ...allowed].map((name) => `./${name}`),
+  })),
+  { target: './app', from: './server' },
+  { target: './server', from: './app', except: ['./locales'] },
+  { target: './domain', from: ['./app', './server'] },
+];
+
+export default [
+  { ignores: ['build/', 'data/', 'app/{generated,public/generated,android,ios,.expo}/'] },
+  js.configs.recommended,
+  ...expo,
+  prettier,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    settings: { react: { version: '19' } },
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      // These parse every dependency on each run; the bundler and the tests catch the same faults.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['{app,domain,server}/**/*.{js,jsx}'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importDirection },
+      ],
+    },
+  },
+  {
+    files: ['{app/src,domain}/**/*.{js,jsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'toReversed', 'localeCompare'].map((property) => ({
+          property,
+          message: 'Missing or slow on Hermes.',
+        })),
+      ],
+    },
+  },
+  {
+    files: ['domain/**/*.js'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*', 'axios'] }],
+    },
+  },
+  {
+    files: ['{server,scripts,e2e,bench}/**', '**/*.config.{js,cjs}', ...TESTS],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['app/**/*.test.jsx', 'app/**/testing/**', 'app/**/__mocks__/**'],
+    languageOptions: { globals: globals.jest },
+  },
+];
