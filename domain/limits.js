@@ -1,0 +1,15 @@
+// Decimal megabytes, so "1 MB" holds under either reading.
+const MB = 1_000_000;
+
+export const LIMITS = Object.freeze({
+  photoBytes: MB,
+  photoLongEdgePx: 1600,
+  photosPerAttempt: 10,
+  documentBytes: 25 * MB,
+  jsonBodyBytes: MB,
+  textLength: 10_000,
+  addressesPerJob: 20,
+  importRows: 100_000,
+  importBytes: 50 * MB,
+  routeStops: 25,
+});

@@ -1,0 +1,58 @@
+import { MANNERS, OUTCOMES } from '../attempts/outcomes.js';
+import { LOCATION_ISSUES } from '../attempts/verification.js';
+import { LIMITS } from '../limits.js';
+import * as field from './fields.js';
+
+const whenServed = (schema, refine = (served) => served) =>
+  schema.when('outcome', ([outcome], base) =>
+    outcome === 'served' ? refine(base) : base.transform(() => null),
+  );
+
+/** What the user fills in at the door. */
+export const attemptFormSchema = field.record({
+  addressId: field.id('validation.addressRequired'),
+  photoIds: field
+    .list(field.id())
+    .required('validation.photoRequired')
+    .min(1, 'validation.photoRequired')
+    .max(LIMITS.photosPerAttempt, 'validation.tooManyPhotos')
+    .test(
+      'distinct',
+      'validation.repeated',
+      (ids = []) => new Set(ids).size === (ids?.length ?? 0),
+    ),
+  outcome: field.choice(OUTCOMES).required('validation.outcomeRequired'),
+  personServed: whenServed(field.optionalText(), (name) =>
+    name.required('validation.personServedRequired'),
+  ),
+  personDescription: whenServed(field.optionalText()),
+  manner: whenServed(field.optionalChoice(MANNERS)),
+  notes: field.freeText(),
+  notifyClient: field.flag(true),
+});
+
+/** The form, plus what the phone adds to it. */
+export const attemptSchema = attemptFormSchema
+  .shape({
+    id: field.id(),
+    jobId: field.id(),
+    jobVersion: field.wholeNumber().nullable().default(null),
+    attemptedAt: field.stamp().required(field.REQUIRED),
+    deviceLat: field.latitude(),
+    deviceLng: field.longitude(),
+    accuracyM: field.number().nullable().default(null),
+    mocked: field.flag(false),
+    locationIssue: field.optionalChoice(LOCATION_ISSUES),
+  })
+  .test(
+    'coordinates',
+    'validation.coordinatePair',
+    (attempt) => (attempt?.deviceLat === null) === (attempt?.deviceLng === null),
+  );
+
+export const noteFormSchema = field.record({ notes: field.freeText() });
+
+export const noteEditSchema = noteFormSchema.shape({
+  id: field.id(),
+  editedAt: field.stamp().required(field.REQUIRED),
+});
