@@ -21,7 +21,7 @@ const importDirection = [
   ...Object.entries(APP_LAYERS).map(([layer, allowed]) => ({
     target: `./app/src/${layer}`,
     from: './app/src',
-    except: [layer, 'core', ...allowed].map((name) => `./${name}`),
+    except: [...new Set([layer, 'core', ...allowed])].map((name) => `./${name}`),
   })),
   { target: './app', from: './server' },
   { target: './server', from: './app', except: ['./locales'] },
