@@ -1,0 +1,9 @@
+import * as field from './fields.js';
+
+export const NOTICE_TYPES = ['attempt_recorded', 'served'];
+
+export const noticeSchema = field.record({
+  id: field.id(),
+  attemptId: field.id(),
+  type: field.optionalChoice(NOTICE_TYPES),
+});
