@@ -1,0 +1,52 @@
+const SHORTEST_WITH_TYPO = 4;
+
+/** Whether `name`, read from `start`, begins with `word` give or take one slip. */
+function beginsAlmostWith(name, start, word) {
+  let same = 0;
+  while (same < word.length && name[start + same] === word[same]) same += 1;
+  const at = start + same;
+  const rest = word.slice(same + 1);
+  return (
+    name.startsWith(rest, at + 1) || // a wrong letter
+    name.startsWith(rest, at) || // an extra letter
+    name.startsWith(word.slice(same), at + 1) || // a missing letter
+    name.startsWith(rest[0] + word[same] + rest.slice(1), at) // two letters swapped
+  );
+}
+
+function nameAlmostHas(text, word) {
+  const name = text.slice(0, text.indexOf('\n'));
+  for (let start = 0; start >= 0; start = name.indexOf(' ', start) + 1 || -1) {
+    if (beginsAlmostWith(name, start, word)) return true;
+  }
+  return false;
+}
+
+/**
+ * The entries, up to `limit`, that would match but for one typo in a word of the recipient's name.
+ * An entry's text starts with that name.
+ */
+export function closeMatches(entries, words, limit) {
+  // Wherever the slip is, it leaves the letters before the middle one, or those after it, whole.
+  const suspects = words
+    .filter((word) => word.length >= SHORTEST_WITH_TYPO)
+    .map((word) => ({
+      word,
+      head: word.slice(0, word.length >> 1),
+      tail: word.slice((word.length >> 1) + 1),
+      others: words.filter((other) => other !== word),
+    }));
+  const isClose = (text) =>
+    suspects.some(
+      ({ word, head, tail, others }) =>
+        (text.includes(head) || text.includes(tail)) &&
+        others.every((other) => text.includes(other)) &&
+        nameAlmostHas(text, word),
+    );
+
+  const close = [];
+  for (let at = 0; suspects.length > 0 && at < entries.length && close.length < limit; at += 1) {
+    if (isClose(entries[at].text)) close.push(entries[at]);
+  }
+  return close;
+}

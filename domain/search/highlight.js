@@ -1,0 +1,72 @@
+import { fold } from './fold.js';
+
+const SNIPPET_LEAD = 20;
+const SNIPPET_LENGTH = 160;
+
+/** For each place in the folded text, the place in `text` that it came from; then the end. */
+function origins(text) {
+  const places = [];
+  for (let at = 0; at < text.length; at += 1) {
+    for (let count = fold(text[at]).length; count > 0; count -= 1) places.push(at);
+  }
+  return places;
+}
+
+const isAccent = (character) => character >= '\u0300' && character <= '\u036f';
+
+/** The `[start, end]` ranges of `text` that the folded words match, in order and merged. */
+function matchedRanges(text, words) {
+  const folded = fold(text);
+  const present = words.filter((word) => folded.includes(word));
+  if (present.length === 0) return [];
+
+  const places = origins(text);
+  const found = [];
+  for (const word of present) {
+    for (let at = folded.indexOf(word); at >= 0; at = folded.indexOf(word, at + 1)) {
+      let end = places[at + word.length - 1] + 1;
+      while (isAccent(text[end])) end += 1;
+      found.push([places[at], end]);
+    }
+  }
+
+  const merged = [];
+  for (const [start, end] of found.sort((a, b) => a[0] - b[0])) {
+    const last = merged[merged.length - 1];
+    if (last && start <= last[1]) last[1] = Math.max(last[1], end);
+    else merged.push([start, end]);
+  }
+  return merged;
+}
+
+/** Cuts `text` into `{ text, matched }` pieces. */
+export function highlight(text, words) {
+  const pieces = [];
+  let at = 0;
+  for (const [start, end] of matchedRanges(text, words)) {
+    pieces.push({ text: text.slice(at, start), matched: false });
+    pieces.push({ text: text.slice(start, end), matched: true });
+    at = end;
+  }
+  pieces.push({ text: text.slice(at), matched: false });
+  return pieces.filter((piece) => piece.text);
+}
+
+/**
+ * The stretch of a job's description that explains why it matched: null when its number and name,
+ * which the card shows anyway, hold every word.
+ */
+export function descriptionSnippet(job, words) {
+  const shown = fold(`${job.recipientName} ${job.number}`);
+  const unexplained = words.filter((word) => !shown.includes(word));
+  if (unexplained.length === 0) return null;
+
+  const description = job.description.split(/\s+/).join(' ');
+  const [first] = matchedRanges(description, unexplained);
+  if (!first) return null;
+
+  const space = description.lastIndexOf(' ', first[0] - SNIPPET_LEAD);
+  const start = first[0] > SNIPPET_LEAD ? space + 1 : 0;
+  const end = first[1] + SNIPPET_LENGTH;
+  return `${start > 0 ? '…' : ''}${description.slice(start, end)}${end < description.length ? '…' : ''}`;
+}
