@@ -1,0 +1,70 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { MINUTE_MS } from '../../../domain/dates.js';
+import { metresBetween } from '../../../domain/geo/distance.js';
+import {
+  getLocationAccess,
+  requestLocationAccess,
+  watchLocation,
+} from '../services/device/location';
+
+const FIX_TIMEOUT_MS = 20_000;
+const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
+// GPS wanders while the phone lies still; lists sorted by distance should not.
+const LEAST_MOVE_M = 25;
+
+const allows = (access) => access === 'granted' || access === 'approximate';
+
+/**
+ * Roughly where the user is, for distances, the map and the route. It is read once when needed
+ * rather than watched all day, and never verifies an attempt.
+ */
+export const useHereStore = create(() => ({ here: null, denied: false }));
+
+let reading = null;
+let following = false;
+
+function readFix() {
+  reading ??= new Promise((resolve) => {
+    const timer = setTimeout(() => finish(null), FIX_TIMEOUT_MS);
+    const stop = watchLocation(
+      (fix) => Date.now() - fix.time <= MAX_FIX_AGE_MS && finish(fix),
+      () => finish(null),
+    );
+    function finish(fix) {
+      clearTimeout(timer);
+      stop();
+      reading = null;
+      resolve(fix);
+    }
+  });
+  return reading;
+}
+
+async function update(access) {
+  if (!allows(access)) {
+    useHereStore.setState({ here: null, denied: access !== 'undetermined' });
+    return null;
+  }
+  useHereStore.setState({ denied: false });
+  const fix = await readFix();
+  const { here } = useHereStore.getState();
+  if (fix === null || (here && metresBetween(here, fix) < LEAST_MOVE_M)) return here;
+  const moved = { lat: fix.lat, lng: fix.lng };
+  useHereStore.setState({ here: moved });
+  return moved;
+}
+
+/** Reads the position if the user already allows it. Resolves to it, or to null. */
+export const refreshHere = async () => update(await getLocationAccess());
+
+/** As `refreshHere`, but asks for permission first. */
+export const locateHere = async () => update(await requestLocationAccess());
+
+/** Reads the position now, and whenever the app returns, as it does after each drive. */
+export function followHere() {
+  if (following) return;
+  following = true;
+  AppState.addEventListener('change', (state) => state === 'active' && refreshHere());
+  refreshHere();
+}

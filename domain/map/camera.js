@@ -1,0 +1,92 @@
+import { isOpen } from '../jobs/status.js';
+import { boundsOf, clamp, project, unproject, worldPixels, zoomToShow } from './projection.js';
+
+// A camera is `{ lat, lng, zoom }`. A size is `{ width, height }` in points on screen.
+
+export const MIN_ZOOM = 2;
+export const MAX_ZOOM = 20;
+export const ZOOM_STEP = 0.5;
+
+const STREET_ZOOM = 16;
+const NEIGHBOURHOOD_ZOOM = 14;
+
+// Room for a marker at the edge, and for the buttons on the right.
+const MARGIN = { top: 52, right: 84, bottom: 44, left: 36 };
+
+const UNITED_STATES = [project({ lat: 49, lng: -124 }), project({ lat: 25, lng: -67 })];
+
+const stepDown = (zoom) => Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP;
+
+/** The whole step nearest to a zoom; a phone reports 14 as 13.9999. */
+export const zoomLevel = (zoom) => stepDown(zoom + ZOOM_STEP / 2);
+
+/** The camera that draws `point` this far right of and below the middle of the map. */
+function cameraShowing(point, zoom, right = 0, down = 0) {
+  const scale = worldPixels(zoom);
+  return { ...unproject({ x: point.x - right / scale, y: point.y - down / scale }), zoom };
+}
+
+/** Where a camera draws a point, from the map's top left corner. */
+export function screenPosition(point, camera, size) {
+  const centre = project(camera);
+  const scale = worldPixels(camera.zoom);
+  return {
+    x: (point.x - centre.x) * scale + size.width / 2,
+    y: (point.y - centre.y) * scale + size.height / 2,
+  };
+}
+
+/** The closest camera that shows every point; with none, the whole country. */
+export function frame(points, size, { minZoom = MIN_ZOOM, maxZoom = STREET_ZOOM } = {}) {
+  const { left, top, right, bottom } = boundsOf(points.length > 0 ? points : UNITED_STATES);
+  // With the keyboard up, the map may be smaller than its margins.
+  const width = Math.max(size.width - MARGIN.left - MARGIN.right, size.width / 3);
+  const height = Math.max(size.height - MARGIN.top - MARGIN.bottom, size.height / 3);
+  const fitting = Math.min(zoomToShow(right - left, width), zoomToShow(bottom - top, height));
+  return cameraShowing(
+    { x: (left + right) / 2, y: (top + bottom) / 2 },
+    clamp(stepDown(fitting), minZoom, maxZoom),
+    (MARGIN.left - MARGIN.right) / 2,
+    (MARGIN.top - MARGIN.bottom) / 2,
+  );
+}
+
+/** Frames the work still to do, or everything when all of it is done. */
+export function firstView(pins, size) {
+  const open = pins.filter((pin) => isOpen(pin.status));
+  return frame(open.length > 0 ? open : pins, size);
+}
+
+/** Frames a cluster's pins, always closer than before. */
+export const zoomInto = (cluster, camera, size) =>
+  frame(cluster.pins, size, {
+    minZoom: Math.min(zoomLevel(camera.zoom) + 1, MAX_ZOOM),
+    maxZoom: MAX_ZOOM,
+  });
+
+export const centreOn = ({ lat, lng }, camera) => ({
+  lat,
+  lng,
+  zoom: Math.max(camera.zoom, NEIGHBOURHOOD_ZOOM),
+});
+
+/** The shortest pan that clears a point of the edges and of a card; null if it is clear. */
+export function reveal(point, camera, size, cardHeight) {
+  const at = screenPosition(point, camera, size);
+  const lowest = size.height - cardHeight - MARGIN.bottom / 2;
+  const x = clamp(at.x, MARGIN.left, size.width - MARGIN.right);
+  const y = clamp(at.y, MARGIN.top, lowest);
+  if (x === at.x && y === at.y) return null;
+  return cameraShowing(point, camera.zoom, x - size.width / 2, y - size.height / 2);
+}
+
+/** The camera of a map that shows these degrees across `width`. */
+export function cameraOfRegion({ latitude, longitude, latitudeDelta, longitudeDelta }, width) {
+  // A region's latitude is halfway in degrees, which is south of the middle of the screen.
+  const north = project({ lat: latitude + latitudeDelta / 2, lng: longitude });
+  const south = project({ lat: latitude - latitudeDelta / 2, lng: longitude });
+  // Android reports a negative width across the date line.
+  const degrees = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+  const zoom = clamp(zoomToShow(degrees / 360, width), MIN_ZOOM, MAX_ZOOM);
+  return cameraShowing({ x: north.x, y: (north.y + south.y) / 2 }, zoom);
+}

@@ -1,0 +1,33 @@
+import { isOpen } from '../jobs/status.js';
+
+// A selection is `{ addressIds, currentId }`. It holds ids, so it outlives a sync and a zoom,
+// and its pages keep their order.
+
+const urgency = ({ job }) => `${isOpen(job.status) ? 0 : 1} ${job.dueDate} ${job.number}`;
+
+/** Selects a marker's jobs: open ones first, by due date. */
+export function selectMarker(marker) {
+  const addressIds = marker.pins
+    .filter((pin, index, pins) => pin.job !== pins[index - 1]?.job)
+    .map((pin) => [urgency(pin), pin.address.id])
+    .sort(([a], [b]) => (a < b ? -1 : Number(a > b)))
+    .map(([, id]) => id);
+  return { addressIds, currentId: addressIds[0] };
+}
+
+/** What is left of a selection among today's pins: `{ pages, index, pin }`, or null. */
+export function resolveSelection(selection, pins) {
+  if (selection === null) return null;
+  const byId = new Map(selection.addressIds.map((id) => [id, null]));
+  for (const pin of pins) if (byId.has(pin.address.id)) byId.set(pin.address.id, pin);
+  const pages = [...byId.values()].filter(Boolean);
+  if (pages.length === 0) return null;
+  const pin = byId.get(selection.currentId) ?? pages[0];
+  return { pages, index: pages.indexOf(pin), pin };
+}
+
+/** The selection `step` pages on, wrapping round at either end. */
+export function turnPage({ pages, index }, step) {
+  const addressIds = pages.map((pin) => pin.address.id);
+  return { addressIds, currentId: addressIds[(index + step + pages.length) % pages.length] };
+}
