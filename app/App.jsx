@@ -1,0 +1,41 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toasts } from './src/components/organisms/Toasts';
+import { fontFiles } from './src/core/fontFiles.js';
+import { colors, paperTheme } from './src/core/theme.js';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+export function App() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <View style={styles.column}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar style="light" />
+              {(fontsLoaded || fontError) && <RootNavigator />}
+            </PaperProvider>
+            <Toasts />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.divider },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 600,
+    overflow: 'hidden',
+    backgroundColor: colors.primary,
+  },
+});

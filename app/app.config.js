@@ -1,0 +1,72 @@
+const NAVY = '#003F75';
+
+const {
+  BACKEND_URL,
+  APP_ID = 'com.example.processservicejob',
+  GOOGLE_MAPS_ANDROID_KEY,
+  GOOGLE_MAPS_IOS_KEY,
+} = process.env;
+
+export default {
+  name: 'Process Service Job',
+  slug: 'process-service-job',
+  version: '0.1.0',
+  scheme: 'psj',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/brand/icon.png',
+  updates: { enabled: false },
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    // A restored backup would hold photos without the queue that names them.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/brand/mark.png', backgroundColor: NAVY },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/brand/icon.png', themeColor: NAVY },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/brand/mark.png', imageWidth: 240, backgroundColor: NAVY },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera takes the photos that prove each service attempt.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location verifies each service attempt and shows the jobs near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+    ['./plugins/withLargerStorage.cjs', { megabytes: 200 }],
+  ],
+  extra: {
+    backendUrl: BACKEND_URL?.replace(/\/+$/, ''),
+    hasMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+  },
+};

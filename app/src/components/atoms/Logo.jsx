@@ -1,0 +1,7 @@
+import { Image } from 'expo-image';
+import logo from '../../../assets/brand/logo.png';
+
+export function Logo({ size }) {
+  const frame = { width: size, height: size, borderRadius: size / 4.5 };
+  return <Image source={logo} alt="" accessible={false} style={frame} />;
+}

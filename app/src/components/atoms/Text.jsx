@@ -1,0 +1,26 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { colors, fonts } from '../../core/theme.js';
+
+/** `color` is a theme colour's name or a colour; `weight` is regular, medium or bold. */
+export function Text({ variant = 'body', weight, color = 'text', style, ...props }) {
+  const look = { color: colors[color] ?? color, ...(weight && { fontFamily: fonts[weight] }) };
+  return (
+    <NativeText maxFontSizeMultiplier={2} style={[variants[variant], look, style]} {...props} />
+  );
+}
+
+const variants = StyleSheet.create({
+  headline: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
+  title: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+  name: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
+  detail: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  section: {
+    fontFamily: fonts.bold,
+    fontSize: 13,
+    lineHeight: 18,
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
+});

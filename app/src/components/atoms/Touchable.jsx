@@ -1,0 +1,15 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** Anything that can be tapped. It dims while pressed or disabled. */
+export function Touchable({ role = 'button', disabled, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });

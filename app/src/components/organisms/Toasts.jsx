@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { colors, radius, shadows, space } from '../../core/theme.js';
+import { layout } from '../../styles/layout.js';
+import { Icon } from '../atoms/Icon';
+import { Text } from '../atoms/Text';
+
+const ACTION_BAR_CLEARANCE = 80;
+
+function ToastCard({ icon, color, text, isVisible }) {
+  if (!isVisible) return null;
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[layout.row, styles.card, { backgroundColor: color }]}
+    >
+      <Icon name={icon} color="onPrimary" />
+      <Text variant="detail" color="onPrimary" style={layout.shrink}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const kinds = {
+  success: ({ text1, isVisible }) => (
+    <ToastCard icon="check-circle-outline" color={colors.text} text={text1} isVisible={isVisible} />
+  ),
+  error: ({ text1, isVisible }) => (
+    <ToastCard
+      icon="alert-circle-outline"
+      color={colors.error}
+      text={text1}
+      isVisible={isVisible}
+    />
+  ),
+};
+
+export function Toasts() {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={kinds} position="bottom" bottomOffset={bottom + ACTION_BAR_CLEARANCE} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    maxWidth: '92%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    boxShadow: shadows.raised,
+  },
+});

@@ -1,0 +1,44 @@
+import { format } from 'date-fns/format';
+import { formatDay, formatStamp, localDay } from '../../../domain/dates.js';
+import { METRES_PER_MILE } from '../../../domain/geo/distance.js';
+import { t } from './i18n.js';
+
+export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** "9:41 AM" for a time today, "Jan 5, 9:41 AM" for any other. */
+export const formatRecentTime = (time, now = Date.now()) =>
+  format(time, localDay(time) === localDay(now) ? 'h:mm a' : 'MMM d, h:mm a');
+
+const datePattern = (dayOrStamp, today) =>
+  dayOrStamp.startsWith(today.slice(0, 4)) ? 'EEE, MMM d' : 'EEE, MMM d, yyyy';
+
+/** "Mon, Jan 4", with the year when it is not this one. */
+export const formatDate = (day, today = localDay(Date.now())) =>
+  formatDay(day, datePattern(day, today));
+
+/** "Tue, Jan 5 · 7:12 PM", on the clock of the phone that made the stamp. */
+export const formatStampTime = (stamp, today = localDay(Date.now())) =>
+  formatStamp(stamp, `${datePattern(stamp, today)} · h:mm a`);
+
+export function formatMiles(metres) {
+  const miles = metres / METRES_PER_MILE;
+  return t('unit.miles', {
+    value: miles < 99.95 ? miles.toFixed(1) : formatCount(Math.round(miles)),
+  });
+}
+
+// Rounded up, so that 150.4 m never reads as the 150 m that would verify.
+export const formatMetres = (metres) =>
+  t('unit.metres', { value: formatCount(Math.ceil(metres - 0.005) || 0) });
+
+export const formatFileSize = (bytes) =>
+  bytes < 999_500
+    ? t('unit.kilobytes', { value: Math.max(1, Math.round(bytes / 1000)) })
+    : t('unit.megabytes', { value: (bytes / 1_000_000).toFixed(1) });
+
+/** A sentence for the user about a call that failed. */
+export function describeError(error) {
+  if (error?.status === 0) return t('error.noConnection');
+  if (error?.status >= 500) return t('error.backend');
+  return error?.status ? error.message : t('error.unexpected');
+}

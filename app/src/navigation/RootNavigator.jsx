@@ -1,0 +1,26 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { colors } from '../core/theme.js';
+import { DrawerNavigator } from './DrawerNavigator';
+import { stackRoutes } from './routes.js';
+
+const Stack = createNativeStackNavigator();
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+};
+
+export function RootNavigator() {
+  const user = { role: 'admin' };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={DrawerNavigator} />
+        {stackRoutes(user.role).map(({ name, screen, options }) => (
+          <Stack.Screen key={name} name={name} getComponent={screen} options={options} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

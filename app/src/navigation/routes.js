@@ -1,0 +1,54 @@
+import { AttemptDetailScreen } from '../screens/Attempts/AttemptDetailScreen';
+import { PhotoViewerScreen } from '../screens/Attempts/PhotoViewerScreen';
+import { RecordAttemptScreen } from '../screens/Attempts/RecordAttemptScreen';
+import { UnsentScreen } from '../screens/Attempts/UnsentScreen';
+import { AffidavitScreen } from '../screens/Documents/AffidavitScreen';
+import { DocumentScreen } from '../screens/Documents/DocumentScreen';
+import { SignatureScreen } from '../screens/Documents/SignatureScreen';
+import { FiltersScreen } from '../screens/Jobs/FiltersScreen';
+import { JobDetailScreen } from '../screens/Jobs/JobDetailScreen';
+import { JobsScreen } from '../screens/Jobs/JobsScreen';
+import { ManageJobScreen } from '../screens/Jobs/ManageJobScreen';
+import { AcceptOfferScreen } from '../screens/Offers/AcceptOfferScreen';
+import { DeclineOfferScreen } from '../screens/Offers/DeclineOfferScreen';
+import { OffersScreen } from '../screens/Offers/OffersScreen';
+import { PickStopsScreen } from '../screens/Route/PickStopsScreen';
+import { RouteScreen } from '../screens/Route/RouteScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { ShareScreen } from '../screens/Sharing/ShareScreen';
+
+const SHEET = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+// Swiping back would steal a stroke or a pan, or skip the question about unsaved photos.
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
+/** A route with an `icon` is in the drawer; the rest go on the stack. `screen` defers its loading. */
+const ROUTES = [
+  { name: 'Jobs', screen: () => JobsScreen, icon: 'briefcase-outline' },
+  { name: 'Route', screen: () => RouteScreen, icon: 'map-marker-path' },
+  { name: 'Offers', screen: () => OffersScreen, icon: 'inbox-arrow-down-outline', role: 'admin' },
+  { name: 'Settings', screen: () => SettingsScreen, icon: 'cog-outline' },
+  { name: 'Filters', screen: () => FiltersScreen, options: SHEET },
+  { name: 'JobDetail', screen: () => JobDetailScreen },
+  { name: 'ManageJob', screen: () => ManageJobScreen, role: 'admin' },
+  { name: 'RecordAttempt', screen: () => RecordAttemptScreen, options: NO_SWIPE_BACK },
+  { name: 'AttemptDetail', screen: () => AttemptDetailScreen },
+  { name: 'PhotoViewer', screen: () => PhotoViewerScreen, options: NO_SWIPE_BACK },
+  { name: 'Unsent', screen: () => UnsentScreen },
+  { name: 'PickStops', screen: () => PickStopsScreen },
+  { name: 'Document', screen: () => DocumentScreen },
+  { name: 'Signature', screen: () => SignatureScreen, options: NO_SWIPE_BACK },
+  { name: 'Affidavit', screen: () => AffidavitScreen },
+  { name: 'Share', screen: () => ShareScreen },
+  { name: 'AcceptOffer', screen: () => AcceptOfferScreen, role: 'admin' },
+  { name: 'DeclineOffer', screen: () => DeclineOfferScreen, role: 'admin' },
+];
+
+const routesFor = (role) => ROUTES.filter((route) => !route.role || route.role === role);
+
+export const drawerRoutes = (role) => routesFor(role).filter((route) => route.icon);
+
+export const stackRoutes = (role) => routesFor(role).filter((route) => !route.icon);

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/molecules/Screen';
+
+export function DocumentScreen({ navigation }) {
+  return <Screen title="Document" onBack={navigation.goBack} />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/molecules/Screen';
+
+export function SignatureScreen({ navigation }) {
+  return <Screen title="Signature" onBack={navigation.goBack} />;
+}

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../core/theme.js';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  stack: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+});
