@@ -22,7 +22,7 @@ const PLAIN_LETTERS = {
 
 // Control codes, punctuation, the apostrophe-like modifier letters, accents and invisible marks.
 const IGNORED =
-  /[^ -\uffff]|[!-/:-@[-`{-¿×÷\u02b0-\u036f\u2000-\u206f\u2212\u3001-\u3003\ufe00-\ufe0f]/g;
+  /[^ -\uffff]|[!-/:-@[-`{-¿×÷\u02b0-\u036f\u2000-\u206f\u2212\u3001-\u3003]|[\ufe00-\ufe0f]/g;
 
 const AROUND_UNUSUAL = /([^a-z0-9 \n])/;
 

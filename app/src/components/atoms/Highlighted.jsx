@@ -1,0 +1,18 @@
+import { StyleSheet, Text } from 'react-native';
+import { highlight } from '../../../../domain/search/highlight.js';
+import { colors } from '../../core/theme.js';
+
+/** Goes inside a Text, and marks where `text` matches the folded search `words`. */
+export function Highlighted({ text, words }) {
+  return highlight(text, words).map((piece, at) =>
+    piece.matched ? (
+      <Text key={at} testID="match" style={styles.match}>
+        {piece.text}
+      </Text>
+    ) : (
+      piece.text
+    ),
+  );
+}
+
+const styles = StyleSheet.create({ match: { color: colors.text, backgroundColor: '#FFE27A' } });

@@ -1,0 +1,27 @@
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { localDay, MINUTE_MS } from '../../../domain/dates.js';
+
+/** The phone's calendar day, which rolls over at midnight. */
+export function useToday() {
+  const [today, setToday] = useState(() => localDay(Date.now()));
+
+  useEffect(() => {
+    let timer;
+    // Timers pause while a phone sleeps, and its zone can change, so one long wait would not do.
+    const check = () => {
+      setToday(localDay(Date.now()));
+      clearTimeout(timer);
+      timer = setTimeout(check, Math.min(MINUTE_MS, startOfTomorrow() - Date.now()));
+    };
+    check();
+    const foreground = AppState.addEventListener('change', check);
+    return () => {
+      clearTimeout(timer);
+      foreground.remove();
+    };
+  }, []);
+
+  return today;
+}
