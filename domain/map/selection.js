@@ -1,21 +1,18 @@
-import { isOpen } from '../jobs/status.js';
+import { compareByDue } from '../jobs/order.js';
 
 // A selection is `{ addressIds, currentId }`. It holds ids, so it outlives a sync and a zoom,
 // and its pages keep their order.
-
-const urgency = ({ job }) => `${isOpen(job.status) ? 0 : 1} ${job.dueDate} ${job.number}`;
 
 /** Selects a marker's jobs: open ones first, by due date. */
 export function selectMarker(marker) {
   const addressIds = marker.pins
     .filter((pin, index, pins) => pin.job !== pins[index - 1]?.job)
-    .map((pin) => [urgency(pin), pin.address.id])
-    .sort(([a], [b]) => (a < b ? -1 : Number(a > b)))
-    .map(([, id]) => id);
+    .sort((a, b) => compareByDue(a.job, b.job))
+    .map((pin) => pin.address.id);
   return { addressIds, currentId: addressIds[0] };
 }
 
-/** What is left of a selection among today's pins: `{ pages, index, pin }`, or null. */
+/** What is left of a selection among the pins: `{ pages, index, pin }`, or null. */
 export function resolveSelection(selection, pins) {
   if (selection === null) return null;
   const byId = new Map(selection.addressIds.map((id) => [id, null]));
