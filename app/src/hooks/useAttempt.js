@@ -1,0 +1,10 @@
+import { useQueueStore } from '../store/queue.js';
+import { useJob } from './useJob.js';
+
+/** An attempt on a job, or one that this phone still holds after the job has gone. */
+export function useAttempt(jobId, attemptId) {
+  const isWanted = ({ id }) => id === attemptId;
+  const job = useJob(jobId);
+  const own = useQueueStore(({ attempts }) => attempts.find(isWanted));
+  return job?.attempts.find(isWanted) ?? own ?? null;
+}

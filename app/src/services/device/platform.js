@@ -1,0 +1,30 @@
+import { AppState } from 'react-native';
+import { files } from '../storage/files';
+import { keyValue } from '../storage/keyValue';
+import { secret } from '../storage/secret';
+import { clock } from './clock.js';
+import { sha256 } from './hash.js';
+import { newId } from './ids.js';
+import { backendUrl, watchConnection } from './network';
+
+function watchForeground(listener) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+/** Everything that the session, sync and queue take from the device. */
+export const platform = {
+  backendUrl,
+  // Expo's fetch throws on the file parts of an upload.
+  adapter: 'xhr',
+  keyValue,
+  files,
+  secret,
+  clock,
+  newId,
+  sha256,
+  watchConnection,
+  watchForeground,
+};

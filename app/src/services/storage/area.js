@@ -1,0 +1,30 @@
+import { decode, encode } from './format.js';
+
+/** The keys and files under `root`. Every write runs inside `guard`. */
+export function openArea({ keyValue, files }, root, guard = (write) => write()) {
+  const path = (name) => `${root}/${name}`;
+  const setText = (key, text) => guard(() => keyValue.set(path(key), text));
+
+  return {
+    getJson: async (key) => decode(await keyValue.get(path(key))),
+    setJson: (key, value) => setText(key, encode(value)),
+    setText,
+    remove: (keys) => keyValue.remove(keys.map(path)),
+    keys: async (prefix) =>
+      (await keyValue.keys(path(prefix))).map((key) => key.slice(root.length + 1)),
+    async clear() {
+      await keyValue.remove(await keyValue.keys(path('')));
+      await files.remove(root);
+    },
+    files: {
+      write: (name, bytes) => guard(() => files.write(path(name), bytes)),
+      adopt: (temporaryUri, name) => guard(() => files.adopt(temporaryUri, path(name))),
+      read: (name) => files.read(path(name)),
+      size: (name) => files.size(path(name)),
+      list: (folder) => files.list(path(folder)),
+      remove: (name) => files.remove(path(name)),
+      uri: (name) => files.uri(path(name)),
+      uploadPart: (name, description) => files.uploadPart(path(name), description),
+    },
+  };
+}

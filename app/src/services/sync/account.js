@@ -1,0 +1,95 @@
+import { createApi } from '../api/api.js';
+import { openAccountStorage } from '../storage/accountStorage.js';
+import { createJobCache } from './jobs/jobCache.js';
+import { createJobList } from './jobs/jobList.js';
+import { createPuller } from './jobs/puller.js';
+import { createOwnAttempts } from './ownAttempts.js';
+import { createQueue } from './queue/queue.js';
+import { createSyncLoop } from './syncLoop.js';
+
+/**
+ * Joins one user's token, storage, jobs and queue. They are made and closed together, so nothing of
+ * theirs can be shown to, or sent as, the next user.
+ */
+export function openAccount({ platform, token, user, report, onDenied, onFullPull }) {
+  let open = true;
+  let puller;
+  const tell = (subject, state) => open && report[subject](state);
+
+  const api = createApi({ ...platform, token, onDenied });
+  const storage = openAccountStorage(platform, user.id, () => queue.forgetAllSynced());
+  const { kept, cache } = storage;
+  const jobCache = createJobCache({ cache, newId: platform.newId });
+  const ownAttempts = createOwnAttempts((id) => queue.find(id));
+  const jobList = createJobList({
+    jobCache,
+    attemptsOn: ownAttempts.on,
+    onChange: (jobs) => tell('jobs', { jobs, loaded: true }),
+  });
+  const queue = createQueue({
+    platform,
+    api,
+    kept,
+    currentUser: () => account.user,
+    findJob: jobCache.get,
+    onChange(attemptIds) {
+      jobList.refresh(attemptIds.map(ownAttempts.refresh));
+      tell('queue', ownAttempts.snapshot());
+    },
+    onDrained: () => loop.pullSoon(),
+  });
+  const loop = createSyncLoop({
+    platform,
+    sendNow: queue.sendNow,
+    report: (state) => tell('sync', state),
+    async pull() {
+      const pull = await puller;
+      const result = await pull();
+      // Only now, so that a phone left off for a week still mends a restored backend first.
+      await queue.forgetExpired();
+      return result;
+    },
+  });
+
+  async function loadJobs() {
+    const [{ jobs, position }] = await Promise.all([jobCache.load(), queue.loaded]);
+    const { lastSyncAt = null } = position;
+    tell('sync', { lastSyncAt, firstSync: lastSyncAt === null });
+    jobList.fill(jobs, ownAttempts.jobIds());
+    return createPuller({
+      api,
+      jobCache,
+      clock: platform.clock,
+      position,
+      onChanged: jobList.refresh,
+      onFullPull() {
+        onFullPull();
+        return queue.resendMissing(({ id, jobId }) =>
+          jobCache.get(jobId)?.attempts.find((attempt) => attempt.id === id),
+        );
+      },
+    });
+  }
+
+  const account = {
+    user,
+    api,
+    kept,
+    cache,
+    queue,
+    findJob: jobList.find,
+    syncNow: loop.syncNow,
+    start() {
+      puller = loadJobs();
+      queue.start();
+      loop.start();
+    },
+    close() {
+      open = false;
+      loop.stop();
+      queue.stop();
+      storage.close();
+    },
+  };
+  return account;
+}

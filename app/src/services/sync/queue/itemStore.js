@@ -1,0 +1,105 @@
+import pLimit from 'p-limit';
+import { ignoreFailure } from '../../storage/accountStorage.js';
+import { decode, encode } from '../../storage/format.js';
+import { attemptFolder, inSendingOrder } from './items.js';
+
+const KEY_PREFIX = 'queue/';
+const COPIES = 'queue';
+
+const keyOf = (id) => KEY_PREFIX + id;
+const copyOf = (id) => `${COPIES}/${id}.json`;
+
+/**
+ * The queue's items, each whole under a key of its own, so that no write can damage another item.
+ * AsyncStorage can reset itself, so each also has a copy among the files.
+ */
+export function createItemStore({ kept, onChange }) {
+  const items = new Map();
+  const byAttempt = new Map();
+  const inTurn = pLimit(1);
+
+  const of = (attemptId) => byAttempt.get(attemptId) ?? [];
+
+  function hold(item) {
+    const others = of(item.attempt.id).filter(({ id }) => id !== item.id);
+    items.set(item.id, item);
+    byAttempt.set(item.attempt.id, [...others, item].sort(inSendingOrder));
+  }
+
+  function publish(item) {
+    hold(item);
+    onChange([item.attempt.id]);
+  }
+
+  const readCopy = async (id) =>
+    decode(new TextDecoder().decode(await kept.files.read(copyOf(id))));
+
+  const writeCopy = (item) =>
+    kept.files.write(copyOf(item.id), new TextEncoder().encode(encode(item))).catch(ignoreFailure);
+
+  const read = async (id) =>
+    (await kept.getJson(keyOf(id)).catch(ignoreFailure)) ?? readCopy(id).catch(ignoreFailure);
+
+  async function storedIds() {
+    const keys = (await kept.keys(KEY_PREFIX).catch(ignoreFailure)) ?? [];
+    const copies = (await kept.files.list(COPIES).catch(ignoreFailure)) ?? [];
+    const copied = new Set(copies.map((name) => name.replace(/\.json$/, '')));
+    return {
+      ids: new Set([...keys.map((key) => key.slice(KEY_PREFIX.length)), ...copied]),
+      copied,
+    };
+  }
+
+  return {
+    of,
+    get: (id) => items.get(id),
+    attemptIds: () => [...byAttempt.keys()],
+
+    /** Takes in what storage holds and memory doesn't: at the start, or from another tab. */
+    load: () =>
+      inTurn(async () => {
+        const { ids, copied } = await storedIds();
+        const unknown = [...ids].filter((id) => !items.has(id));
+        const found = (await Promise.all(unknown.map(read))).filter(Boolean);
+        found.forEach(hold);
+        if (found.length > 0) onChange(found.map((item) => item.attempt.id));
+        for (const item of found) if (!copied.has(item.id)) await writeCopy(item);
+      }),
+
+    /**
+     * Changes an item's facts. `revise` is given the stored item, since another tab may have
+     * changed it. Nothing is shown or sent unless the write succeeds.
+     */
+    commit: (id, revise) =>
+      inTurn(async () => {
+        const before = items.get(id)?.sealed ? items.get(id) : ((await read(id)) ?? items.get(id));
+        const item = revise(before);
+        if (item !== before) {
+          await kept.setJson(keyOf(id), item);
+          await writeCopy(item);
+        }
+        if (item) publish(item);
+      }),
+
+    /** Notes progress, and says whether it was stored. Losing it only repeats a request. */
+    advance(id, changes) {
+      if (!items.has(id)) return Promise.resolve(true);
+      publish({ ...items.get(id), ...changes });
+      return inTurn(async () => {
+        if (items.has(id)) await kept.setJson(keyOf(id), items.get(id));
+        return true;
+      }).catch(() => false);
+    },
+
+    // Not in turn: a write that needs the room waits for this.
+    async forget(attemptId) {
+      const ids = of(attemptId).map(({ id }) => id);
+      ids.forEach((id) => items.delete(id));
+      byAttempt.delete(attemptId);
+      onChange([attemptId]);
+      for (const id of ids) await kept.files.remove(copyOf(id));
+      await kept.files.remove(attemptFolder(attemptId));
+      await kept.remove(ids.map(keyOf));
+    },
+  };
+}

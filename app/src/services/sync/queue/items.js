@@ -1,0 +1,108 @@
+import { verifyAttempt } from '../../../../../domain/attempts/verification.js';
+import { localStamp } from '../../../../../domain/dates.js';
+import { attemptSchema, noteEditSchema } from '../../../../../domain/schemas/attempt.js';
+
+// An item is one request that must reach the backend: an attempt, or one edit of its notes.
+// `body` is the request, and `attempt` is what screens show until the backend's copy arrives.
+
+const UNSENT = { uploadedIds: [], refusal: null, syncedAt: null };
+
+export const attemptFolder = (attemptId) => `attempts/${attemptId}`;
+export const photoName = (attemptId, photoId) => `${attemptFolder(attemptId)}/${photoId}.jpg`;
+
+const labelOf = ({ id, number, recipientName }) => ({ id, number, recipientName });
+const timeOf = (stamp) => (stamp ? Date.parse(stamp) : 0);
+
+const withFix = ({ id, capturedAt }, fix) => ({
+  id,
+  capturedAt,
+  lat: fix?.lat ?? null,
+  lng: fix?.lng ?? null,
+  accuracyM: Number.isFinite(fix?.accuracyM) ? fix.accuracyM : null,
+  mocked: fix?.mocked === true,
+});
+
+// The attempt takes the time and fix of its earliest photo.
+function factsOf(fields, photos, shown) {
+  const first = photos.reduce((a, b) => (timeOf(b.capturedAt) < timeOf(a.capturedAt) ? b : a));
+  const body = attemptSchema.validateSync(
+    {
+      ...fields,
+      photoIds: photos.map(({ id }) => id),
+      attemptedAt: first.capturedAt,
+      deviceLat: first.lat,
+      deviceLng: first.lng,
+      accuracyM: first.accuracyM,
+      mocked: first.mocked,
+    },
+    { stripUnknown: true },
+  );
+  return { body, photos, attempt: { ...shown, ...body, ...verifyAttempt(body, shown.address) } };
+}
+
+export function attemptItem({ id, job, form, photos, locationIssue, sealed = true }, user, now) {
+  const fields = { ...form, id, jobId: job.id, jobVersion: job.version, locationIssue };
+  const shown = {
+    serverId: user.id,
+    serverName: user.displayName,
+    address: job.addresses.find((address) => address.id === form.addressId),
+    receivedAt: null,
+    notesEditedAt: null,
+    clockOffsetS: null,
+    flags: [],
+    notices: [],
+  };
+  const located = photos.map((photo) => withFix(photo, photo.fix));
+  const facts = factsOf(fields, located, shown);
+  return { kind: 'attempt', id, job: labelOf(job), savedAt: now, sealed, ...facts, ...UNSENT };
+}
+
+export function sealedItem(item, { fixes = {}, locationIssue = item.body.locationIssue }) {
+  const photos = item.photos.map((photo) =>
+    fixes[photo.id] ? withFix(photo, fixes[photo.id]) : photo,
+  );
+  return {
+    ...item,
+    ...factsOf({ ...item.body, locationIssue }, photos, item.attempt),
+    sealed: true,
+  };
+}
+
+/** `previous` is the attempt as last edited. The new edit is dated after it, whatever the clock. */
+export function notesItem({ id, job, previous, notes }, now) {
+  const editedAt = localStamp(Math.max(now, timeOf(previous.notesEditedAt) + 1));
+  const body = noteEditSchema.validateSync({ id, notes, editedAt });
+  const { photos = [], job: _job, ...attempt } = previous;
+  const facts = { body, photos, attempt };
+  return { kind: 'notes', id, job: labelOf(job), savedAt: now, sealed: true, ...facts, ...UNSENT };
+}
+
+/** The client has had its notice. Photos go again only if the backend says that it lacks them. */
+export const resentItem = (item) => ({
+  ...item,
+  body: item.kind === 'attempt' ? { ...item.body, notifyClient: false } : item.body,
+  refusal: null,
+  syncedAt: null,
+});
+
+/** The attempt itself, then its edits from the oldest. */
+export const inSendingOrder = (a, b) => timeOf(a.body.editedAt) - timeOf(b.body.editedAt);
+
+/** An attempt as screens see it, from its items in sending order. */
+export function attemptOf(items, sending) {
+  const [first] = items;
+  const last = items[items.length - 1];
+  const unstored = first.kind === 'attempt' && first.syncedAt === null;
+  const { refusal, syncedAt } = unstored ? first : last;
+  const waiting = sending ? 'uploading' : 'local';
+  return {
+    ...first.attempt,
+    ...(last.kind === 'notes' && { notes: last.body.notes, notesEditedAt: last.body.editedAt }),
+    job: first.job,
+    photos: first.photos,
+    syncState: syncedAt !== null ? 'synced' : refusal ? 'failed' : waiting,
+    onlyNotesUnsent: !unstored && syncedAt === null,
+    uploaded: unstored ? first.uploadedIds.length : first.attempt.photoIds.length,
+    failure: refusal,
+  };
+}

@@ -1,0 +1,124 @@
+import { mayEditNotes } from '../../../../../domain/attempts/noteWindow.js';
+import { DAY_MS, MINUTE_MS } from '../../../../../domain/dates.js';
+import { t } from '../../../core/i18n.js';
+import { ignoreFailure } from '../../storage/accountStorage.js';
+import { createDispatcher } from './dispatcher.js';
+import { exportAttempt } from './exportAttempt.js';
+import { attemptItem, attemptOf, notesItem, resentItem, sealedItem } from './items.js';
+import { createItemStore } from './itemStore.js';
+import { createItemSender } from './sendItem.js';
+
+const SYNCED_KEPT_MS = 7 * DAY_MS;
+
+// Longer than any wait for a fix: whoever saved such an attempt is not coming back to seal it.
+const ABANDONED_AFTER_MS = MINUTE_MS;
+
+/** One user's attempts and note edits, from Save until a week after the backend has them. */
+export function createQueue({ platform, api, kept, currentUser, findJob, onChange, onDrained }) {
+  const { clock, newId, sha256 } = platform;
+  const store = createItemStore({ kept, onChange });
+  const dispatcher = createDispatcher({
+    clock,
+    nextItem,
+    sendItem: createItemSender({ api, kept, store, clock }),
+    onActivity: (attemptId) => onChange([attemptId]),
+    onDrained,
+  });
+
+  function nextItem(attemptId) {
+    const attempt = store.get(attemptId);
+    if (attempt && (!attempt.sealed || attempt.refusal)) return undefined;
+    return store.of(attemptId).find((item) => item.syncedAt === null && !item.refusal);
+  }
+
+  function find(attemptId) {
+    const items = store.of(attemptId);
+    return items.length > 0 ? attemptOf(items, dispatcher.isSending(attemptId)) : undefined;
+  }
+
+  /** Saving an id a second time changes nothing. */
+  async function save(input) {
+    const item = attemptItem(input, currentUser(), clock.now());
+    await store.commit(item.id, (stored) => stored ?? item);
+    dispatcher.wake(item.id);
+  }
+
+  // A fix that can't be stored isn't sent either: a retry after a restart must match the first try.
+  async function seal(id, location = {}) {
+    await store
+      .commit(id, (item) => (item && !item.sealed ? sealedItem(item, location) : item))
+      .catch(() => store.advance(id, { sealed: true }));
+    dispatcher.wake(id);
+  }
+
+  async function editNotes(attempt, notes) {
+    if (!mayEditNotes(attempt, currentUser().id, clock.now()))
+      throw new Error(t('sync.notesLocked'));
+    const id = newId();
+    const job = find(attempt.id)?.job ?? findJob(attempt.jobId);
+    await store.commit(id, () => {
+      const own = find(attempt.id);
+      const previous = own?.notesEditedAt && own.syncState !== 'synced' ? own : attempt;
+      return notesItem({ id, job, previous, notes }, clock.now());
+    });
+    dispatcher.wake(attempt.id);
+  }
+
+  async function retry(attemptId) {
+    const refused = store.of(attemptId).filter((item) => item.refusal);
+    await Promise.all(refused.map(({ id }) => store.advance(id, { refusal: null })));
+    dispatcher.wake(attemptId);
+  }
+
+  async function load({ abandonedAfterMs }) {
+    await store.load();
+    for (const id of store.attemptIds()) {
+      const { sealed = true, savedAt } = store.get(id) ?? {};
+      if (!sealed && Math.abs(clock.now() - savedAt) >= abandonedAfterMs) await seal(id);
+    }
+  }
+
+  /** After a full pull: sends again what it didn't show. Says whether that intent is stored. */
+  async function resendMissing(findOnBackend) {
+    const writes = [];
+    for (const attemptId of store.attemptIds()) {
+      const own = find(attemptId);
+      const known = findOnBackend(own);
+      if (store.get(attemptId)?.syncedAt === null || known?.notes === own.notes) continue;
+      const missing = store.of(attemptId).filter(({ kind }) => !known || kind === 'notes');
+      writes.push(...missing.map((item) => store.advance(item.id, resentItem(item))));
+      dispatcher.wake(attemptId);
+    }
+    return (await Promise.all(writes)).every(Boolean);
+  }
+
+  async function forgetSynced(keptMs) {
+    const isSpare = (item) => item.syncedAt !== null && clock.now() - item.syncedAt >= keptMs;
+    for (const attemptId of store.attemptIds()) {
+      if (store.of(attemptId).every(isSpare)) await store.forget(attemptId);
+    }
+  }
+
+  const loaded = load({ abandonedAfterMs: 0 });
+
+  return {
+    loaded,
+    find,
+    save,
+    seal,
+    editNotes,
+    retry,
+    resendMissing,
+    start: dispatcher.start,
+    stop: dispatcher.stop,
+    has: (id) => loaded.then(() => store.of(id).length > 0),
+    exportAttempt: (id) => exportAttempt(find(id), { kept, sha256 }),
+    forgetExpired: () => forgetSynced(SYNCED_KEPT_MS).catch(ignoreFailure),
+    forgetAllSynced: () => forgetSynced(-Infinity),
+    async sendNow() {
+      await loaded;
+      await load({ abandonedAfterMs: ABANDONED_AFTER_MS });
+      store.attemptIds().forEach(dispatcher.wake);
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import { createApi } from '../api/api.js';
+import { ignoreFailure } from '../storage/accountStorage.js';
+import { openSavedSession } from '../storage/savedSession.js';
+import { openAccount } from './account.js';
+
+const SIGNED_OUT = { phase: 'signedOut', user: null, company: null, mapTilesUrl: null };
+
+const phaseOf = (profile) => (profile.company ? 'signedIn' : 'noAccess');
+const withoutCompany = (user) => ({ user, company: null, mapTilesUrl: null });
+
+/**
+ * Who is signed in, and their account. `report` has a function for each of `account`, `session`,
+ * `jobs`, `queue` and `sync`, which is given what changed.
+ */
+export function createSession(platform, report) {
+  const saved = openSavedSession(platform);
+  let current = null;
+  let stopped = false;
+  let stopWatching;
+
+  async function fetchProfile(token) {
+    try {
+      return await createApi({ ...platform, token }).getMe();
+    } catch (error) {
+      if (error.code !== 'no_company') throw error;
+      return withoutCompany(error.body.user);
+    }
+  }
+
+  // Without a company the account only lists and exports what is unsent.
+  function enter({ token, profile }) {
+    if (stopped) return;
+    current?.account.close();
+    const account = openAccount({
+      platform,
+      token,
+      user: profile.user,
+      report,
+      onDenied: (error) => current?.account === account && deny(error),
+      onFullPull: () => refreshUser().catch(ignoreFailure),
+    });
+    current = { token, profile, account };
+    report.account(account);
+    report.session({ phase: phaseOf(profile), ...profile });
+    if (profile.company) account.start();
+  }
+
+  async function leave() {
+    const left = current;
+    current = null;
+    left.account.close();
+    report.account(null);
+    report.session(SIGNED_OUT);
+    await saved.clear(left);
+  }
+
+  async function changeProfile(profile) {
+    if (JSON.stringify(profile) === JSON.stringify(current.profile)) return;
+    const { token, account } = current;
+    if (profile.company?.id === current.profile.company?.id) {
+      current.profile = profile;
+      account.user = profile.user;
+      report.session(profile);
+    } else {
+      enter({ token, profile });
+    }
+    const written = saved.write({ token, profile });
+    if (!profile.company) await account.cache.clear().catch(ignoreFailure);
+    await written;
+  }
+
+  const deny = (error) =>
+    error.status === 401 ? leave() : changeProfile(withoutCompany(current.profile.user));
+
+  async function refreshUser() {
+    if (!current) return;
+    const { token } = current;
+    try {
+      const profile = await fetchProfile(token);
+      if (current?.token === token) await changeProfile(profile);
+    } catch (error) {
+      if (error.status !== 401) throw error;
+      if (current?.token === token) await leave();
+    }
+  }
+
+  // Nothing here waits for the network. A failed read is tried again when the app next comes forward.
+  async function resume() {
+    if (!current) {
+      const session = await saved.read().catch(ignoreFailure);
+      if (current || stopped) return;
+      if (session) enter(session);
+      else report.session(SIGNED_OUT);
+    }
+    refreshUser().catch(ignoreFailure);
+  }
+
+  return {
+    refreshUser,
+
+    start() {
+      stopWatching = platform.watchForeground(resume);
+      return resume();
+    },
+
+    stop() {
+      stopped = true;
+      stopWatching();
+      current?.account.close();
+      current = null;
+    },
+
+    async completeSignIn(grant) {
+      const { access_token: token } = await createApi(platform).exchangeCode(grant);
+      const session = { token, profile: await fetchProfile(token) };
+      await saved.write(session);
+      enter(session);
+    },
+
+    async signOut() {
+      if (!current) return;
+      current.account.api.signOut().catch(ignoreFailure);
+      await leave();
+    },
+  };
+}

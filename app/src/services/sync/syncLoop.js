@@ -1,0 +1,72 @@
+import { MINUTE_MS } from '../../../../domain/dates.js';
+
+const PULL_EVERY_MS = MINUTE_MS;
+
+/** Decides when to sync: on demand, every minute, on reconnecting and on coming to the front. */
+export function createSyncLoop({ platform, pull, sendNow, report }) {
+  let running = false;
+  let unreachable = false;
+  let latest = Promise.resolve();
+  let waiting = null;
+  let cancelTimer;
+  let stopWatching = [];
+
+  async function pullOnce() {
+    waiting = null;
+    cancelTimer?.();
+    if (!running) return { error: null };
+    report({ syncing: true });
+    try {
+      const { lastSyncAt, storageError } = await pull();
+      report({ syncing: false, online: true, firstSync: false, lastSyncAt, error: storageError });
+      // The signal can come back with no word from the system, as behind a captive portal.
+      if (unreachable) sendNow();
+      unreachable = false;
+      return { error: null };
+    } catch (error) {
+      unreachable = error.status === 0;
+      report({ syncing: false, online: !unreachable, error });
+      return { error };
+    } finally {
+      if (running) cancelTimer = platform.clock.after(PULL_EVERY_MS, pullSoon);
+    }
+  }
+
+  /** A pull under way may have missed what the caller just did, so callers share the next one. */
+  function pullSoon() {
+    waiting ??= latest = latest.then(pullOnce);
+    return waiting;
+  }
+
+  /** Resolves with `{ error }` once the jobs are pulled. Uploads go on behind it. */
+  function syncNow() {
+    sendNow();
+    return pullSoon();
+  }
+
+  // The system's word prompts a try, and never forbids one.
+  function watchConnection() {
+    let wasConnected = true;
+    return platform.watchConnection((connected) => {
+      if (connected === wasConnected) return;
+      wasConnected = connected;
+      report({ online: connected });
+      if (connected) syncNow();
+    });
+  }
+
+  return {
+    syncNow,
+    pullSoon,
+    start() {
+      running = true;
+      stopWatching = [watchConnection(), platform.watchForeground(syncNow)];
+      syncNow();
+    },
+    stop() {
+      running = false;
+      cancelTimer?.();
+      stopWatching.splice(0).forEach((stop) => stop());
+    },
+  };
+}
