@@ -73,9 +73,11 @@ export function createApi(connection) {
     getOffers: () => expecting((reply) => Array.isArray(reply.offers), get('/offers')),
     acceptOffer: (id, body) => naming(id, post(`/offers/${id}/accept`, body)),
     declineOffer: (id, body) => naming(id, post(`/offers/${id}/decline`, body)),
+    downloadOfferDocument: (id, documentId) => download(`/offers/${id}/documents/${documentId}`),
 
     getShareRecipients: () => get('/shares/recipients'),
     createShare: (body) => naming(body.id, post('/shares', body)),
+    getShare: (id) => naming(id, get(`/shares/${id}`)),
 
     getSignature: () => download('/signature'),
     putSignature: (id, filePart) => upload('PUT', '/signature', { id }, filePart),
