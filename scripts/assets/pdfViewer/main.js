@@ -1,0 +1,58 @@
+import { AnnotationMode, getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import * as pdfjsWorker from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import 'pdfjs-dist/legacy/web/pdf_viewer.css';
+import { BundledData, fromBase64 } from './bytes.js';
+import { listenToApp, tellApp } from './host.js';
+import './page.css';
+import { enableZoom } from './zoom.js';
+
+// A page loaded from a file may not start workers, so pdf.js runs on this thread.
+globalThis.pdfjsWorker = pdfjsWorker;
+
+// Eight megapixels a page keeps a long scan within a phone's memory.
+const MAX_CANVAS_PIXELS = 2 ** 23;
+
+const container = document.getElementById('pages');
+const eventBus = new EventBus();
+const linkService = new PDFLinkService({ eventBus });
+linkService.externalLinkEnabled = false;
+const viewer = new PDFViewer({
+  container,
+  eventBus,
+  linkService,
+  annotationMode: AnnotationMode.ENABLE,
+  enableAutoLinking: false,
+  maxCanvasPixels: MAX_CANVAS_PIXELS,
+  removePageBorders: true,
+});
+linkService.setViewer(viewer);
+const zoom = enableZoom(viewer, container);
+
+const reportPage = () =>
+  tellApp({ type: 'page', page: viewer.currentPageNumber, pages: viewer.pagesCount });
+const reportFailure = (error) =>
+  tellApp({ type: 'failed', reason: error.name === 'PasswordException' ? 'locked' : 'unreadable' });
+
+eventBus.on('pagesinit', zoom.fit);
+eventBus.on('pagerendered', reportPage, { once: true });
+eventBus.on('pagechanging', reportPage);
+
+async function open(parts) {
+  const pdf = await getDocument({
+    data: await new Blob(parts).arrayBuffer(),
+    BinaryDataFactory: BundledData,
+    verbosity: VerbosityLevel.ERRORS,
+  }).promise;
+  linkService.setDocument(pdf);
+  viewer.setDocument(pdf);
+  await viewer.firstPagePromise;
+}
+
+const received = [];
+listenToApp({
+  part: ({ base64 }) => received.push(fromBase64(base64)),
+  open: () => open(received.splice(0)).catch(reportFailure),
+  zoom: ({ factor }) => zoom.step(factor),
+});
+tellApp({ type: 'ready' });
