@@ -1,11 +1,8 @@
 const NAVY = '#003F75';
 
-const {
-  BACKEND_URL,
-  APP_ID = 'com.example.processservicejob',
-  GOOGLE_MAPS_ANDROID_KEY,
-  GOOGLE_MAPS_IOS_KEY,
-} = process.env;
+const androidKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosKey = process.env.GOOGLE_MAPS_IOS_KEY;
+const appId = process.env.APP_ID ?? 'com.example.processservicejob';
 
 export default {
   name: 'Process Service Job',
@@ -16,9 +13,9 @@ export default {
   userInterfaceStyle: 'light',
   icon: './assets/brand/icon.png',
   updates: { enabled: false },
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
   android: {
-    package: APP_ID,
+    package: appId,
     // A restored backup would hold photos without the queue that names them.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/brand/mark.png', backgroundColor: NAVY },
@@ -59,14 +56,14 @@ export default {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
-        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: androidKey,
+        iosGoogleMapsApiKey: iosKey,
       },
     ],
     ['./plugins/withLargerStorage.cjs', { megabytes: 200 }],
   ],
   extra: {
-    backendUrl: BACKEND_URL?.replace(/\/+$/, ''),
-    hasMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+    backendUrl: process.env.BACKEND_URL?.replace(/\/+$/, ''),
+    hasMapsKey: { android: Boolean(androidKey), ios: Boolean(iosKey) },
   },
 };

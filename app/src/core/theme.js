@@ -15,6 +15,7 @@ export const colors = {
   groupedPage: '#F3F3F3',
   outline: '#777D8A',
   divider: '#E1E3E8',
+  highlight: '#FFE27A',
   scrim: 'rgba(0, 0, 0, 0.47)',
 };
 
