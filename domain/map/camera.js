@@ -70,13 +70,12 @@ export const centreOn = ({ lat, lng }, camera) => ({
   zoom: Math.max(camera.zoom, NEIGHBOURHOOD_ZOOM),
 });
 
-/** The shortest pan that clears a point of the edges and of a card; null if it is clear. */
+/** The shortest pan that clears a point of the edges and of a card. */
 export function reveal(point, camera, size, cardHeight) {
   const at = screenPosition(point, camera, size);
   const lowest = size.height - cardHeight - MARGIN.bottom / 2;
   const x = clamp(at.x, MARGIN.left, size.width - MARGIN.right);
   const y = clamp(at.y, MARGIN.top, lowest);
-  if (x === at.x && y === at.y) return null;
   return cameraShowing(point, camera.zoom, x - size.width / 2, y - size.height / 2);
 }
 

@@ -50,3 +50,9 @@ function toMarker(group, level) {
  */
 export const markersOf = (pins, grid) =>
   groupPins(pins, grid).map((group) => toMarker(group, grid.level));
+
+/** What the pins of one marker share: an 'address', only a ZIP code's 'area', or just a 'spot'. */
+export function sharedPlace(pins) {
+  if (pins.every((pin) => pin.approximate)) return 'area';
+  return pins.every((pin) => pin.address.line1 === pins[0].address.line1) ? 'address' : 'spot';
+}

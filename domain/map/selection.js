@@ -28,3 +28,7 @@ export function turnPage({ pages, index }, step) {
   const addressIds = pages.map((pin) => pin.address.id);
   return { addressIds, currentId: addressIds[(index + step + pages.length) % pages.length] };
 }
+
+/** The selected pin, if this marker holds it. */
+export const selectedIn = (marker, pin) =>
+  pin && marker.kind === 'pin' && marker.pins.includes(pin) ? pin : null;
