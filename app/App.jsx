@@ -8,10 +8,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from './src/components/organisms/Toasts';
 import { fontFiles } from './src/core/fontFiles.js';
 import { colors, paperTheme } from './src/core/theme.js';
+import { useStartApp } from './src/hooks/useStartApp.js';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
 export function App() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const ready = useStartApp(fontsLoaded || Boolean(fontError));
   return (
     <GestureHandlerRootView style={styles.window}>
       <View style={styles.column}>
@@ -19,7 +21,7 @@ export function App() {
           <KeyboardProvider>
             <PaperProvider theme={paperTheme}>
               <StatusBar style="light" />
-              {(fontsLoaded || fontError) && <RootNavigator />}
+              {ready && <RootNavigator />}
             </PaperProvider>
             <Toasts />
           </KeyboardProvider>

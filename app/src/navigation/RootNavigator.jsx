@@ -1,6 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { colors } from '../core/theme.js';
+import { useSession } from '../hooks/useSession.js';
+import { NoAccessScreen } from '../screens/Auth/NoAccessScreen';
+import { SignInScreen } from '../screens/Auth/SignInScreen';
 import { DrawerNavigator } from './DrawerNavigator';
 import { stackRoutes } from './routes.js';
 
@@ -12,9 +15,11 @@ const theme = {
 };
 
 export function RootNavigator() {
-  const user = { role: 'admin' };
+  const { phase, user } = useSession();
+  if (phase === 'signedOut') return <SignInScreen />;
+  if (phase === 'noAccess') return <NoAccessScreen />;
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer key={user.id} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={DrawerNavigator} />
         {stackRoutes(user.role).map(({ name, screen, options }) => (

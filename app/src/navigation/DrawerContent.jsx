@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Logo } from '../components/atoms/Logo';
+import { Text } from '../components/atoms/Text';
+import { DrawerRow } from '../components/molecules/DrawerRow';
+import { t } from '../core/i18n.js';
+import { colors, space } from '../core/theme.js';
+import { useSession } from '../hooks/useSession.js';
+import { SignOutDialog } from '../screens/Auth/SignOutDialog';
+import { layout } from '../styles/layout.js';
+
+export function DrawerContent({ routes, state, navigation }) {
+  const { user, company } = useSession();
+  const { top, bottom } = useSafeAreaInsets();
+  const [signingOut, setSigningOut] = useState(false);
+  const askToSignOut = () => {
+    navigation.closeDrawer();
+    setSigningOut(true);
+  };
+  return (
+    <ScrollView
+      role="navigation"
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + space.sm }]}
+    >
+      <View style={[styles.header, { paddingTop: top + space.lg }]}>
+        <View style={styles.logo}>
+          <Logo size={72} />
+        </View>
+        <Text variant="name" color="onPrimary">
+          {user?.displayName}
+        </Text>
+        <Text variant="detail" color="onPrimary">
+          {company?.name}
+        </Text>
+      </View>
+      <View style={layout.fill}>
+        {routes.map(({ name, icon }) => (
+          <DrawerRow
+            key={name}
+            icon={icon}
+            label={t(`drawer.${name}`)}
+            current={state.routes[state.index].name === name}
+            onPress={() => {
+              navigation.navigate(name);
+              navigation.closeDrawer();
+            }}
+          />
+        ))}
+      </View>
+      <DrawerRow icon="logout" label={t('signOut.button')} onPress={askToSignOut} />
+      {signingOut && <SignOutDialog onDismiss={() => setSigningOut(false)} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.sm },
+  header: { paddingHorizontal: 20, paddingBottom: space.lg, backgroundColor: colors.primary },
+  logo: { marginLeft: -17 },
+});
