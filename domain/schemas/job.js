@@ -1,0 +1,80 @@
+import { JOB_STATUSES } from '../jobs/status.js';
+import { LIMITS } from '../limits.js';
+import * as field from './fields.js';
+
+const MAX_CONTACTS = 20;
+
+const optionalId = () =>
+  field
+    .id()
+    .transform((id) => id || null)
+    .nullable()
+    .optional();
+
+export const addressSchema = field
+  .record({
+    line1: field.requiredText(),
+    line2: field.optionalText(),
+    city: field.freeText(),
+    region: field.freeText(),
+    postalCode: field
+      .freeText()
+      .test('locality', 'validation.localityRequired', (code, { parent }) =>
+        Boolean(code || parent.city),
+      ),
+    lat: field.latitude(),
+    lng: field.longitude(),
+  })
+  .nonNullable('validation.record')
+  .test(
+    'coordinates',
+    'validation.coordinatePair',
+    (address) => (address?.lat === null) === (address?.lng === null),
+  );
+
+const contactSchema = field
+  .record({
+    name: field.freeText(),
+    email: field
+      .email()
+      .transform((email) => email ?? '')
+      .default(''),
+    phone: field.freeText(),
+  })
+  .nonNullable('validation.record');
+
+const clientSchema = field.record({
+  name: field.requiredText(),
+  contacts: field
+    .list(contactSchema)
+    .nonNullable('validation.list')
+    .max(MAX_CONTACTS, 'validation.tooManyContacts')
+    .default([]),
+});
+
+export const jobSchema = field.record({
+  number: field.requiredText(),
+  recipientName: field.requiredText(),
+  description: field.freeText(),
+  instructions: field.freeText(),
+  serviceType: field.requiredText(),
+  court: field.optionalText(),
+  caseNumber: field.optionalText(),
+  caseTitle: field.optionalText(),
+  client: clientSchema.nullable().default(undefined),
+  clientId: optionalId(),
+  assigneeId: optionalId().default(null),
+  dueDate: field.day().required(field.REQUIRED),
+  status: field.choice(JOB_STATUSES).required(field.REQUIRED).default('pending'),
+  addresses: field
+    .list(addressSchema)
+    .required('validation.noAddress')
+    .min(1, 'validation.noAddress')
+    .max(LIMITS.addressesPerJob, 'validation.tooManyAddresses'),
+});
+
+/** A patch is held to the job's rules for the fields that it names, and carries a version. */
+export const jobPatchSchema = (patch) =>
+  jobSchema
+    .pick(Object.keys(jobSchema.fields).filter((name) => patch?.[name] !== undefined))
+    .shape({ version: field.wholeNumber().required(field.REQUIRED) });

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { JOB_STATUSES, isOpen } from '../../domain/jobs/status.js';
+import { passwordSchema, roleSchema, userSchema } from '../../domain/schemas/account.js';
+import { write } from '../db/transactions.js';
+import { Refusal } from '../http/refusal.js';
+import { validate } from '../http/validate.js';
+import { changeJobs } from '../jobs/changes.js';
+import { updateJobs } from '../jobs/update.js';
+import { hashPassword, passwordMatches } from './passwords.js';
+import { USER_COLUMNS, endSessions } from './sessions.js';
+
+const users = (db) => db.selectFrom('users').select(USER_COLUMNS);
+
+const byEmail = (db, email) => users(db).where('email', '=', email.trim().toLowerCase());
+
+const setColumns = (context, id, columns) =>
+  write(context, ({ db }) => db.updateTable('users').set(columns).where('id', '=', id).execute());
+
+const hashOfValid = (password) => hashPassword(validate(passwordSchema, { password }).password);
+
+export const findUserByEmail = ({ db }, email) => byEmail(db, email).executeTakeFirst();
+
+export const listUsers = ({ db }, companyId) =>
+  users(db).where('companyId', '=', companyId).orderBy('displayName').orderBy('email').execute();
+
+/**
+ * With no `companyId` the user can sign in but sees nothing; with no `password`, cannot sign in.
+ * Adding someone who was removed restores their account, so their unsent attempts can still arrive.
+ */
+export async function addUser(context, { companyId = null, role, password, ...names }) {
+  const columns = {
+    ...validate(userSchema, names),
+    companyId,
+    role: companyId && validate(roleSchema, { role }).role,
+    passwordHash: password === undefined ? null : await hashOfValid(password),
+  };
+  return write(context, async (tx) => {
+    const earlier = await findUserByEmail(tx, columns.email);
+    if (earlier?.companyId) {
+      throw new Refusal(
+        409,
+        'email_taken',
+        `There is already a user with the email ${earlier.email}.`,
+      );
+    }
+    if (earlier) {
+      await setColumns(tx, earlier.id, columns);
+      await endSessions(tx, earlier.id);
+    } else {
+      const user = { ...columns, id: randomUUID(), createdAt: tx.at };
+      await tx.db.insertInto('users').values(user).execute();
+    }
+    return findUserByEmail(tx, columns.email);
+  });
+}
+
+export const setRole = async (context, user, role) =>
+  setColumns(context, user.id, validate(roleSchema, { role }));
+
+/** Also ends the user's sessions: a reset usually means that a phone or a password was lost. */
+export async function setPassword(context, user, password) {
+  const passwordHash = await hashOfValid(password);
+  await write(context, async (tx) => {
+    await setColumns(tx, user.id, { passwordHash });
+    await endSessions(tx, user.id);
+  });
+}
+
+/**
+ * Takes a user out of their company and ends their sessions. Their attempts stay, and their open
+ * jobs become unassigned. Gives the number of those jobs.
+ */
+export function removeUser(context, user) {
+  return changeJobs(context, user.companyId, async (change) => {
+    const openJobs = await change.db
+      .selectFrom('jobs')
+      .select('id')
+      .where('assigneeId', '=', user.id)
+      .where('status', 'in', JOB_STATUSES.filter(isOpen))
+      .execute();
+    await updateJobs(
+      change,
+      openJobs.map(({ id }) => ({ id, assigneeId: null })),
+    );
+    await setColumns(change, user.id, { companyId: null, role: null });
+    await endSessions(change, user.id);
+    return openJobs.length;
+  });
+}
+
+/** The user with this email and password, or null. */
+export async function userOfCredentials({ db }, { email, password }) {
+  const { passwordHash, ...user } =
+    (await byEmail(db, email).select('passwordHash').executeTakeFirst()) ?? {};
+  return (await passwordMatches(password, passwordHash)) ? user : null;
+}

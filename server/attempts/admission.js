@@ -1,0 +1,50 @@
+import { DAY_MS } from '../../domain/dates.js';
+import { acceptsAttempts } from '../../domain/jobs/status.js';
+import { Refusal, notFound } from '../http/refusal.js';
+import { maySee } from '../jobs/access.js';
+
+const LATE_WINDOW_MS = 30 * DAY_MS;
+
+// True if the job was the user's to work on at that version, and they lost it only lately.
+async function heldAtVersion({ db, now }, user, job, jobVersion) {
+  const terms = await db
+    .selectFrom('pastTerms')
+    .selectAll()
+    .where('jobId', '=', job.id)
+    .where('lastVersion', '>=', jobVersion)
+    .orderBy('lastVersion')
+    .execute();
+  const held = terms.filter(
+    ({ canceled, assigneeId }) => !canceled && maySee(user, { ...job, assigneeId }),
+  );
+  if (held.length === 0 || held[0] !== terms[0]) return false;
+  return now() - Date.parse(held.at(-1).endedAt) <= LATE_WINDOW_MS;
+}
+
+/**
+ * Decides whether a user's attempt, or a photo for one, may join a job. Gives the job's row, the
+ * flags that the attempt earns, and whether it is `late`: made before a cancellation or a
+ * reassignment reached the phone.
+ */
+export async function admitAttempt(context, user, { jobId, jobVersion }) {
+  const job = await context.db
+    .selectFrom('jobs')
+    .selectAll()
+    .where('id', '=', jobId)
+    .where('companyId', '=', user.companyId)
+    .executeTakeFirstOrThrow(() => notFound('job'));
+  const known = jobVersion >= 1 && jobVersion <= job.version;
+  const flags = [
+    !acceptsAttempts(job.status) && 'job_canceled',
+    !maySee(user, job) && 'job_reassigned',
+  ].filter(Boolean);
+
+  if (flags.length === 0) {
+    return { job, late: false, flags: known || jobVersion === null ? [] : ['unknown_version'] };
+  }
+  if (known && (await heldAtVersion(context, user, job, jobVersion))) {
+    return { job, late: true, flags };
+  }
+  if (!maySee(user, job)) throw notFound('job');
+  throw new Refusal(409, 'job_canceled', 'This job was canceled, and takes no new attempts.');
+}

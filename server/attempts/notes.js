@@ -1,0 +1,63 @@
+import { mayEditNotes } from '../../domain/attempts/noteWindow.js';
+import { once } from '../db/once.js';
+import { Refusal, notFound } from '../http/refusal.js';
+import { maySee } from '../jobs/access.js';
+import { changeJobs, touchJobs } from '../jobs/changes.js';
+import { readAttempt } from './read.js';
+
+// An author keeps hold of their own attempt when its job goes to someone else.
+async function requireAttempt({ db }, user, id) {
+  const row = await db
+    .selectFrom('attempts')
+    .innerJoin('jobs', 'jobs.id', 'attempts.jobId')
+    .selectAll('attempts')
+    .select(['jobs.companyId', 'jobs.assigneeId'])
+    .where('attempts.id', '=', id)
+    .where('jobs.companyId', '=', user.companyId)
+    .executeTakeFirst();
+  if (row && (row.serverId === user.id || maySee(user, row))) return row;
+  throw notFound('attempt');
+}
+
+async function applyEdit(change, user, attemptId, { id, notes, editedAt }) {
+  const attempt = await requireAttempt(change, user, attemptId);
+  if (attempt.serverId !== user.id) {
+    throw new Refusal(403, 'not_author', 'Only the author of an attempt can edit its notes.');
+  }
+  if (!mayEditNotes(attempt, user.id, Date.parse(editedAt))) {
+    throw new Refusal(409, 'notes_locked', 'Notes can be edited for 24 hours after the attempt.');
+  }
+  await change.db
+    .insertInto('noteEdits')
+    .values({ id, attemptId, notes, editedAt, receivedAt: change.at, syncSeq: change.syncSeq })
+    .execute();
+  // An edit that waited offline is kept, but does not replace one that was made after it.
+  if (!attempt.notesEditedAt || Date.parse(editedAt) >= Date.parse(attempt.notesEditedAt)) {
+    await change.db
+      .updateTable('attempts')
+      .set({ notes, notesEditedAt: editedAt })
+      .where('id', '=', attemptId)
+      .execute();
+    await touchJobs(change, [attempt.jobId]);
+  }
+  return readAttempt(change, attemptId);
+}
+
+export const editNotes = (context, user, attemptId, edit) =>
+  changeJobs(context, user.companyId, (change) =>
+    once(change, { kind: 'note edit', id: edit.id, user, content: [attemptId, edit] }, () =>
+      applyEdit(change, user, attemptId, edit),
+    ),
+  );
+
+/** Every text that an attempt's notes have had, in order of receipt. */
+export async function noteHistory(context, user, attemptId) {
+  const { firstNotes, receivedAt } = await requireAttempt(context, user, attemptId);
+  const edits = await context.db
+    .selectFrom('noteEdits')
+    .select(['notes', 'editedAt', 'receivedAt'])
+    .where('attemptId', '=', attemptId)
+    .orderBy('syncSeq')
+    .execute();
+  return [{ notes: firstNotes, editedAt: null, receivedAt }, ...edits];
+}

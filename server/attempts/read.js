@@ -1,0 +1,39 @@
+import { groupRows } from '../db/rows.js';
+import { noticesOfAttempts } from '../notices/notices.js';
+
+const toAttempt = ({ firstNotes, ...row }, notices) =>
+  Object.assign(row, {
+    address: JSON.parse(row.address),
+    photoIds: JSON.parse(row.photoIds),
+    flags: JSON.parse(row.flags),
+    mocked: Boolean(row.mocked),
+    gpsVerified: Boolean(row.gpsVerified),
+    notifyClient: Boolean(row.notifyClient),
+    notices,
+    syncState: 'synced',
+  });
+
+// Stamps keep their phone's offset, so they do not sort as text.
+const oldestFirst = (a, b) =>
+  Date.parse(a.attemptedAt) - Date.parse(b.attemptedAt) || (a.id < b.id ? -1 : 1);
+
+async function readAttempts(context, column, values) {
+  const rows = await context.db
+    .selectFrom('attempts')
+    .selectAll()
+    .where(column, 'in', values)
+    .execute();
+  if (rows.length === 0) return [];
+  const notices = await noticesOfAttempts(
+    context,
+    rows.map(({ id }) => id),
+  );
+  return rows.map((row) => toAttempt(row, notices.get(row.id) ?? [])).sort(oldestFirst);
+}
+
+/** A Map from job id to its attempts, oldest first. */
+export const attemptsOfJobs = async (context, jobIds) =>
+  groupRows(await readAttempts(context, 'jobId', jobIds), 'jobId');
+
+/** An attempt as the API gives it, or undefined. Checks no access. */
+export const readAttempt = async (context, id) => (await readAttempts(context, 'id', [id]))[0];

@@ -1,0 +1,85 @@
+import { verifyAttempt } from '../../domain/attempts/verification.js';
+import { MINUTE_MS } from '../../domain/dates.js';
+import { statusAfterAttempt } from '../../domain/jobs/status.js';
+import { once } from '../db/once.js';
+import { listAttachments } from '../files/attachments.js';
+import { Refusal, invalid } from '../http/refusal.js';
+import { toAddress } from '../jobs/addresses.js';
+import { changeJobs } from '../jobs/changes.js';
+import { reviseJob } from '../jobs/update.js';
+import { queueNotices } from '../notices/notices.js';
+import { admitAttempt } from './admission.js';
+import { readAttempt } from './read.js';
+
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+
+// A retired address still counts: it is the door that the phone showed.
+const requireAddress = ({ db }, { jobId, addressId }) =>
+  db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('id', '=', addressId)
+    .where('jobId', '=', jobId)
+    .executeTakeFirstOrThrow(() => invalid({ addressId: 'Not an address of this job' }));
+
+async function checkPhotos({ db }, user, { jobId, photoIds }) {
+  const rows = await db.selectFrom('attachments').selectAll().where('id', 'in', photoIds).execute();
+  const photos = rows.filter(
+    (row) => row.kind === 'photo' && row.jobId === jobId && row.createdBy === user.id,
+  );
+  const missingIds = photoIds.filter((id) => !photos.some((photo) => photo.id === id));
+  if (missingIds.length > 0) {
+    const message = 'Upload each photo to this job before its attempt.';
+    throw new Refusal(409, 'photos_missing', message, { missingIds });
+  }
+  if (photos.some(({ attemptId }) => attemptId !== null)) {
+    throw new Refusal(409, 'photo_in_use', 'A photo already belongs to another attempt.');
+  }
+}
+
+// A time in the future shows that the clock was off at the door, even if it is right by now.
+const isClockOff = (attempt, clockOffsetS, now) =>
+  Math.abs(clockOffsetS * 1000) > CLOCK_TOLERANCE_MS ||
+  Date.parse(attempt.attemptedAt) - now > CLOCK_TOLERANCE_MS;
+
+async function append(change, user, attempt, clockOffsetS) {
+  const { job, flags, late } = await admitAttempt(change, user, attempt);
+  const address = toAddress(await requireAddress(change, attempt));
+  await checkPhotos(change, user, attempt);
+  if (isClockOff(attempt, clockOffsetS, change.now())) flags.unshift('clock_off');
+  const verdict = verifyAttempt(attempt, address);
+
+  await change.db
+    .insertInto('attempts')
+    .values({
+      ...attempt,
+      ...verdict,
+      serverId: user.id,
+      serverName: user.displayName,
+      address: JSON.stringify(address),
+      photoIds: JSON.stringify(attempt.photoIds),
+      flags: JSON.stringify(flags),
+      firstNotes: attempt.notes,
+      mocked: Number(attempt.mocked),
+      gpsVerified: Number(verdict.gpsVerified),
+      notifyClient: Number(attempt.notifyClient),
+      clockOffsetS,
+      receivedAt: change.at,
+    })
+    .execute();
+  await listAttachments(change, job.id, attempt.photoIds, { attemptId: attempt.id });
+  await reviseJob(change, job, { status: statusAfterAttempt(job.status, attempt.outcome) });
+  if (attempt.notifyClient && !late) await queueNotices(change, job, attempt);
+  return readAttempt(change, attempt.id);
+}
+
+/** Appends an attempt (`attemptSchema`'s output) whose photos are stored, exactly once. */
+export function recordAttempt(context, user, attempt, { clockOffsetS = null } = {}) {
+  // A phone that sends an attempt again after a restore asks for no notice; it is the same attempt.
+  const { notifyClient, ...content } = attempt;
+  return changeJobs(context, user.companyId, (change) =>
+    once(change, { kind: 'attempt', id: attempt.id, user, content }, () =>
+      append(change, user, attempt, clockOffsetS),
+    ),
+  );
+}

@@ -1,0 +1,28 @@
+import { isStamp } from '../../domain/dates.js';
+import { attemptSchema, noteEditSchema } from '../../domain/schemas/attempt.js';
+import { validate } from '../http/validate.js';
+import { editNotes, noteHistory } from './notes.js';
+import { recordAttempt } from './record.js';
+
+/** Seconds by which the phone's clock is ahead of ours, or null if it did not say. */
+function clockOffsetOf(request, now) {
+  const clientTime = request.headers['x-client-time'];
+  return isStamp(clientTime) ? Math.round((Date.parse(clientTime) - now) / 1000) : null;
+}
+
+export function apiRoutes(api, context) {
+  api.post('/attempts', (request, reply) => {
+    reply.code(201);
+    return recordAttempt(context, request.user, validate(attemptSchema, request.body), {
+      clockOffsetS: clockOffsetOf(request, context.now()),
+    });
+  });
+
+  api.post('/attempts/:id/notes', ({ user, params, body }) =>
+    editNotes(context, user, params.id, validate(noteEditSchema, body)),
+  );
+
+  api.get('/attempts/:id/notes', async ({ user, params }) => ({
+    history: await noteHistory(context, user, params.id),
+  }));
+}

@@ -1,0 +1,48 @@
+import { requireAdmin } from '../accounts/authenticate.js';
+import { admitAttempt } from '../attempts/admission.js';
+import { earlierAnswer, once } from '../db/once.js';
+import { Refusal } from '../http/refusal.js';
+import { requireJob } from '../jobs/access.js';
+import { changeJobs } from '../jobs/changes.js';
+import { addAttachment } from './attachments.js';
+import { checkImage, sniffType } from './content.js';
+
+// For each kind: who may upload one, and what its bytes must be.
+const KINDS = {
+  photo: {
+    admit: admitAttempt,
+    typeOf: checkImage,
+  },
+  document: {
+    async admit(context, user, { jobId }) {
+      await requireJob(context, user, jobId);
+      requireAdmin(user);
+    },
+    typeOf: async (file) => (await sniffType(file)) ?? file.mimeType,
+  },
+  affidavit: {
+    admit: (context, user, { jobId }) => requireJob(context, user, jobId),
+    async typeOf(file) {
+      const mimeType = await sniffType(file);
+      if (mimeType === 'application/pdf') return mimeType;
+      throw new Refusal(400, 'bad_pdf', 'An affidavit must be a PDF.');
+    },
+  },
+};
+
+/** Turns a received file into an attachment. The file is on disk before its row is committed. */
+export async function acceptUpload(context, user, fields, file) {
+  const { jobVersion, ...facts } = fields;
+  const request = { kind: 'attachment', id: fields.id, user, content: [facts, file.sha256] };
+  const earlier = await earlierAnswer(context, request);
+  if (earlier) return earlier;
+
+  const { admit, typeOf } = KINDS[fields.kind];
+  await admit(context, user, fields);
+  const mimeType = await typeOf(file);
+  const stored = await file.keep();
+  const attachment = { ...facts, ...stored, fileName: file.fileName, mimeType, createdBy: user.id };
+  return changeJobs(context, user.companyId, (change) =>
+    once(change, request, () => addAttachment(change, attachment)),
+  );
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { groupRows } from '../db/rows.js';
+import { notFound } from '../http/refusal.js';
+import { visibleTo } from '../jobs/access.js';
+import { touchJobs } from '../jobs/changes.js';
+import { safeFileName } from './fileNames.js';
+
+function toAttachment(row) {
+  const { id, jobId, kind, fileName, mimeType, sizeBytes, sha256, createdBy, createdAt } = row;
+  const file = { id, jobId, kind, fileName, mimeType, sizeBytes, sha256, createdBy, createdAt };
+  if (kind !== 'photo') return file;
+  const { capturedAt, lat, lng, accuracyM, mocked } = row;
+  return { ...file, capturedAt, lat, lng, accuracyM, mocked: Boolean(mocked) };
+}
+
+/**
+ * Attaches a file that is already in the store. A document shows on its job at once. A photo or
+ * an affidavit waits for `listAttachments`, so that one whose record was refused never shows.
+ */
+export async function addAttachment(change, attachment) {
+  const row = {
+    id: attachment.id ?? randomUUID(),
+    jobId: attachment.jobId,
+    kind: attachment.kind,
+    listed: Number(attachment.kind === 'document'),
+    fileName: safeFileName(attachment.fileName),
+    mimeType: attachment.mimeType,
+    sizeBytes: attachment.sizeBytes,
+    sha256: attachment.storageKey,
+    storageKey: attachment.storageKey,
+    capturedAt: attachment.capturedAt ?? null,
+    lat: attachment.lat ?? null,
+    lng: attachment.lng ?? null,
+    accuracyM: attachment.accuracyM ?? null,
+    mocked: attachment.mocked ? 1 : 0,
+    createdBy: attachment.createdBy ?? null,
+    createdAt: change.at,
+  };
+  await change.db.insertInto('attachments').values(row).execute();
+  if (row.listed) await touchJobs(change, [row.jobId]);
+  return toAttachment(row);
+}
+
+export async function listAttachments(change, jobId, ids, { attemptId = null } = {}) {
+  await change.db
+    .updateTable('attachments')
+    .set({ listed: 1, attemptId })
+    .where('id', 'in', ids)
+    .execute();
+  await touchJobs(change, [jobId]);
+}
+
+/** A Map from job id to its listed attachments, oldest first. */
+export async function attachmentsOfJobs({ db }, jobIds) {
+  const rows = await db
+    .selectFrom('attachments')
+    .selectAll()
+    .where('jobId', 'in', jobIds)
+    .where('listed', '=', 1)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  return groupRows(rows.map(toAttachment), 'jobId');
+}
+
+/** An attachment's row, if the user may see its job; else a 404. */
+export async function requireAttachment({ db }, user, id) {
+  return db
+    .selectFrom('attachments')
+    .innerJoin('jobs', 'jobs.id', 'attachments.jobId')
+    .selectAll('attachments')
+    .where('attachments.id', '=', id)
+    .where(visibleTo(user))
+    .executeTakeFirstOrThrow(() => notFound('attachment'));
+}

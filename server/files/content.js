@@ -1,0 +1,43 @@
+import fs from 'node:fs/promises';
+import sharp from 'sharp';
+import { Refusal } from '../http/refusal.js';
+
+// Each image is read once, so libvips' cache would only hold memory and open files.
+sharp.cache(false);
+
+const MAX_PIXELS = 16_000_000;
+const HEAD_BYTES = 1024;
+
+const TYPE_MARKS = {
+  'image/jpeg': (head) => head.startsWith('\xff\xd8\xff'),
+  'image/png': (head) => head.startsWith('\x89PNG\r\n\x1a\n'),
+  // Scanners put stray bytes before a PDF's header, and readers allow that.
+  'application/pdf': (head) => head.includes('%PDF-'),
+};
+
+/** The type that a received file's first bytes show, whatever its sender called it, or null. */
+export async function sniffType(file) {
+  const handle = await fs.open(file.path);
+  const { buffer } = await handle.read(Buffer.alloc(HEAD_BYTES)).finally(() => handle.close());
+  const head = buffer.toString('latin1');
+  return Object.keys(TYPE_MARKS).find((type) => TYPE_MARKS[type](head)) ?? null;
+}
+
+export const openImage = (source) => sharp(source, { limitInputPixels: MAX_PIXELS });
+
+/** Gives a received image's type. It is decoded, since a cut-off JPEG has a sound header. */
+export async function checkImage(file) {
+  const mimeType = await sniffType(file);
+  const refusal = new Refusal(
+    400,
+    'bad_image',
+    'The file must be a whole JPEG or PNG image of at most 16 megapixels.',
+  );
+  if (!mimeType?.startsWith('image/')) throw refusal;
+  await openImage(file.path)
+    .resize(64, 64, { fit: 'fill' })
+    .raw()
+    .toBuffer()
+    .catch(() => Promise.reject(refusal));
+  return mimeType;
+}

@@ -1,0 +1,37 @@
+import { attachmentSchema, maxBytesOf } from '../../domain/schemas/attachment.js';
+import { notFound, tooLarge } from '../http/refusal.js';
+import { validate } from '../http/validate.js';
+import { acceptUpload } from './acceptUpload.js';
+import { requireAttachment } from './attachments.js';
+import { sendBytes, sendStoredFile } from './send.js';
+import { stampedPhoto } from './stamp.js';
+import { onlyFile, withUpload } from './upload.js';
+
+const fileLimit = ({ kind }) => ({
+  what: kind === 'photo' ? 'A photo' : 'A document',
+  maxBytes: maxBytesOf(kind),
+});
+
+export function apiRoutes(api, context) {
+  api.post('/attachments', (request, reply) =>
+    withUpload(context, request, { fileLimit }, (upload) => {
+      const fields = validate(attachmentSchema, upload.fields);
+      const file = onlyFile(upload);
+      // The kind may have come after the file, which was then held only to the larger limit.
+      const { what, maxBytes } = fileLimit(fields);
+      if (file.sizeBytes > maxBytes) throw tooLarge(what, maxBytes);
+      reply.code(201);
+      return acceptUpload(context, request.user, fields, file);
+    }),
+  );
+
+  api.get('/attachments/:id', { compress: false }, async ({ user, params }, reply) =>
+    sendStoredFile(context, reply, await requireAttachment(context, user, params.id)),
+  );
+
+  api.get('/attachments/:id/stamped', { compress: false }, async ({ user, params }, reply) => {
+    const photo = await requireAttachment(context, user, params.id);
+    if (photo.kind !== 'photo') throw notFound('photo');
+    return sendBytes(reply, await stampedPhoto(context, photo));
+  });
+}

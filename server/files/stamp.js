@@ -1,0 +1,55 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import sharp from 'sharp';
+import { formatOffset, formatStamp } from '../../domain/dates.js';
+import { hasCoordinates } from '../../domain/geo/distance.js';
+import { openImage } from './content.js';
+
+const FONT_FILE = createRequire(import.meta.url).resolve(
+  '@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf',
+);
+const MIN_WIDTH_PX = 640;
+
+function placeLine(photo) {
+  if (!hasCoordinates(photo)) return 'No location recorded';
+  const accuracy = photo.accuracyM > 0 ? `  ±${Math.ceil(photo.accuracyM)} m` : '';
+  const mocked = photo.mocked ? '  (simulated)' : '';
+  return `${photo.lat.toFixed(6)}, ${photo.lng.toFixed(6)}${accuracy}${mocked}`;
+}
+
+export const stampLines = (photo) => [
+  `${formatStamp(photo.capturedAt, 'MMM d, yyyy  h:mm:ss a')}  ${formatOffset(photo.capturedAt)}`,
+  placeLine(photo),
+];
+
+/** A copy of a photo (its attachments row), with its time and place in a band below the picture. */
+export async function stampedPhoto(context, photo) {
+  const image = openImage(context.files.pathOf(photo.storageKey)).autoOrient();
+  const upright = (await image.metadata()).autoOrient;
+  const width = Math.max(upright.width, MIN_WIDTH_PX);
+  const size = Math.round(width / 26);
+  const { data, info } = await sharp({
+    text: {
+      text: `<span foreground="white">${stampLines(photo).join('\n')}</span>`,
+      font: `Roboto Bold ${size}`,
+      fontfile: FONT_FILE,
+      width: width - 2 * size,
+      spacing: Math.round(size / 4),
+      rgba: true,
+    },
+  })
+    .png()
+    .toBuffer({ resolveWithObject: true });
+
+  const margin = Math.round(size * 0.7);
+  const bytes = await image
+    .extend({ bottom: info.height + 2 * margin, right: width - upright.width, background: 'black' })
+    .composite([{ input: data, left: size, top: upright.height + margin }])
+    .jpeg({ quality: 88 })
+    .toBuffer();
+  return {
+    fileName: `${path.parse(photo.fileName).name}-stamped.jpg`,
+    mimeType: 'image/jpeg',
+    bytes,
+  };
+}

@@ -1,0 +1,48 @@
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import { Eta } from 'eta';
+import { t } from '../wording.js';
+import { PAGE_POLICY } from './policies.js';
+
+const LAYOUT = new URL('./pages/layout.eta', import.meta.url);
+
+const roboto = (weight) =>
+  createRequire(import.meta.url).resolve(
+    `@expo-google-fonts/roboto/${weight}/Roboto_${weight}.ttf`,
+  );
+
+const ASSETS = {
+  'page.css': ['text/css', new URL('./pages/page.css', import.meta.url)],
+  'icon.svg': ['image/svg+xml', new URL('./pages/icon.svg', import.meta.url)],
+  'regular.ttf': ['font/ttf', roboto('400Regular')],
+  'bold.ttf': ['font/ttf', roboto('700Bold')],
+};
+
+const eta = new Eta({ autoEscape: true });
+const compiled = new Map();
+
+/** Renders the Eta file at a URL. `<%= %>` escapes, and `it.t` gives the app's words. */
+export function renderTemplate(template, data) {
+  if (!compiled.has(template.href)) {
+    compiled.set(template.href, eta.compile(fs.readFileSync(template, 'utf8')));
+  }
+  return eta.render(compiled.get(template.href), { t, ...data });
+}
+
+/** Sends a template inside the app's look. `data.title` names the tab; `data.brand`, the bar. */
+export const sendPage = (reply, template, data) =>
+  reply
+    .type('text/html; charset=utf-8')
+    .header('content-security-policy', PAGE_POLICY)
+    .send(renderTemplate(LAYOUT, { ...data, body: renderTemplate(template, data) }));
+
+export function pageAssetRoutes(app) {
+  app.get('/pages/:name', ({ params }, reply) => {
+    if (!Object.hasOwn(ASSETS, params.name)) return reply.callNotFound();
+    const [type, file] = ASSETS[params.name];
+    return reply
+      .type(type)
+      .header('cache-control', 'public, max-age=86400')
+      .send(fs.createReadStream(file));
+  });
+}

@@ -1,0 +1,21 @@
+import { notFound } from '../http/refusal.js';
+
+/** The rule of access, as a condition on the jobs table. */
+export const visibleTo = (user) => (where) =>
+  where.and({
+    'jobs.companyId': user.companyId,
+    ...(user.role !== 'admin' && { 'jobs.assigneeId': user.id }),
+  });
+
+/** A job's own row, if the user may see it; else a 404. */
+export const requireJob = ({ db }, user, id) =>
+  db
+    .selectFrom('jobs')
+    .selectAll()
+    .where('id', '=', id)
+    .where(visibleTo(user))
+    .executeTakeFirstOrThrow(() => notFound('job'));
+
+/** The same rule, for a job in hand. */
+export const maySee = (user, job) =>
+  job.companyId === user.companyId && (user.role === 'admin' || job.assigneeId === user.id);

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { hasCoordinates } from '../../domain/geo/distance.js';
+import { groupRows, insertRows } from '../db/rows.js';
+import { locateAddresses } from '../geocoding/locate.js';
+import { touchJobs } from './changes.js';
+
+const textOf = (address) => ({
+  line1: address.line1,
+  line2: address.line2 || null,
+  city: address.city ?? '',
+  region: address.region ?? '',
+  postalCode: address.postalCode ?? '',
+});
+
+const keyOf = (address) => JSON.stringify(textOf(address));
+
+const locationColumns = ({ lat, lng, geocodeStatus, area }) => ({
+  lat: lat ?? null,
+  lng: lng ?? null,
+  geocodeStatus,
+  areaLat: area?.lat ?? null,
+  areaLng: area?.lng ?? null,
+});
+
+export const toAddress = (row) => ({
+  id: row.id,
+  ...textOf(row),
+  lat: row.lat,
+  lng: row.lng,
+  geocodeStatus: row.geocodeStatus,
+  area: row.areaLat === null ? null : { lat: row.areaLat, lng: row.areaLng },
+});
+
+/** A Map from job id to the rows of its current addresses, in order. */
+export async function addressRowsOfJobs({ db }, jobIds) {
+  const rows = await db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('jobId', 'in', jobIds)
+    .where('retiredAt', 'is', null)
+    .orderBy('jobId')
+    .orderBy('position')
+    .execute();
+  return groupRows(rows, 'jobId');
+}
+
+/** Locates and stores addresses, each of which carries its `jobId` and `position`. */
+export async function addAddresses(change, addresses) {
+  if (addresses.length === 0) return;
+  const located = await locateAddresses(change, addresses);
+  const rows = addresses.map((address, index) => ({
+    id: randomUUID(),
+    jobId: address.jobId,
+    position: address.position,
+    ...textOf(address),
+    ...locationColumns(located[index]),
+  }));
+  await insertRows(change.db, 'addresses', rows);
+}
+
+/**
+ * What turns a job's address rows into the wanted list. Text never changes in place, so that an
+ * attempt made offline lands on the door that the server saw: the old address is retired instead.
+ */
+export function planAddresses(jobId, rows, wanted, at) {
+  const unmatched = groupRows(
+    rows.map((row) => ({ ...row, key: keyOf(row) })),
+    'key',
+  );
+  const added = [];
+  const edits = [];
+  wanted.forEach((address, position) => {
+    const row = unmatched.get(keyOf(address))?.shift();
+    if (!row) return void added.push({ ...address, jobId, position });
+    const moved = hasCoordinates(address) && (address.lat !== row.lat || address.lng !== row.lng);
+    const location = moved && locationColumns({ ...address, geocodeStatus: 'ok', area: null });
+    if (moved || row.position !== position) edits.push({ id: row.id, position, ...location });
+  });
+  for (const { id } of [...unmatched.values()].flat()) edits.push({ id, retiredAt: at });
+  return { added, edits };
+}
+
+export async function editAddresses({ db }, edits) {
+  for (const { id, ...columns } of edits) {
+    await db.updateTable('addresses').set(columns).where('id', '=', id).execute();
+  }
+}
+
+/** Stores new lookups, each `{ id, jobId, lat, lng, geocodeStatus, area }`. */
+export async function relocateAddresses(change, addresses) {
+  await editAddresses(
+    change,
+    addresses.map((address) => ({ id: address.id, ...locationColumns(address) })),
+  );
+  await touchJobs(change, [...new Set(addresses.map(({ jobId }) => jobId))]);
+}

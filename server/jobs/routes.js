@@ -1,0 +1,21 @@
+import { jobPatchSchema, jobSchema } from '../../domain/schemas/job.js';
+import { ADMINS_ONLY } from '../accounts/authenticate.js';
+import { validate } from '../http/validate.js';
+import { addJob, editJob } from './edits.js';
+import { readJobFor } from './read.js';
+import { pullJobs } from './sync.js';
+
+export function apiRoutes(api, context) {
+  api.get('/jobs', ({ user, query }) => pullJobs(context, user, query.updatedSince));
+
+  api.get('/jobs/:id', ({ user, params }) => readJobFor(context, user, params.id));
+
+  api.post('/jobs', ADMINS_ONLY, ({ user, body }, reply) => {
+    reply.code(201);
+    return addJob(context, user, validate(jobSchema, body));
+  });
+
+  api.patch('/jobs/:id', ADMINS_ONLY, ({ user, params, body }) =>
+    editJob(context, user, params.id, validate(jobPatchSchema(body), body)),
+  );
+}

@@ -1,0 +1,82 @@
+import { JOB_STATUSES, isOpen } from '../../domain/jobs/status.js';
+import { read } from '../db/transactions.js';
+import { maySee } from './access.js';
+import { readCursor, writeCursor } from './cursor.js';
+import { readJobs } from './read.js';
+
+export const PAGE_SIZE = 500;
+
+const OPEN_STATUSES = JOB_STATUSES.filter(isOpen);
+
+// A place with no id lies after every job of its change.
+const after = (place, idColumn) => (where) =>
+  place.id === null
+    ? where('syncSeq', '>', place.syncSeq)
+    : where(where.refTuple('syncSeq', idColumn), '>', where.tuple(place.syncSeq, place.id));
+
+function feedAfter(db, user, place) {
+  const isAdmin = user.role === 'admin';
+  const jobs = db
+    .selectFrom('jobs')
+    .select(['syncSeq', 'id'])
+    .where(isAdmin ? 'companyId' : 'assigneeId', '=', isAdmin ? user.companyId : user.id)
+    .where(after(place, 'id'));
+  if (place.phase !== 'changes') {
+    return jobs
+      .where('syncSeq', '<=', place.upTo)
+      .where('status', place.phase === 'open' ? 'in' : 'not in', OPEN_STATUSES);
+  }
+  if (isAdmin) return jobs;
+  return jobs.unionAll(
+    db
+      .selectFrom('removals')
+      .select(['syncSeq', 'jobId as id'])
+      .where('userId', '=', user.id)
+      .where(after(place, 'jobId')),
+  );
+}
+
+const startOf = (phase, upTo) => ({
+  phase,
+  upTo,
+  syncSeq: phase === 'changes' ? upTo : 0,
+  id: null,
+});
+
+async function nextPage(db, user, company, start) {
+  const ids = [];
+  let place = start;
+  while (true) {
+    const room = PAGE_SIZE - ids.length;
+    const feed = feedAfter(db, user, place).orderBy('syncSeq').orderBy('id');
+    const rows = await feed.limit(room).execute();
+    ids.push(...rows.map(({ id }) => id));
+    if (rows.length === room) return { ids, place: { ...place, ...rows.at(-1) }, more: true };
+    if (place.phase === 'changes') {
+      return { ids, place: startOf('changes', company.syncSeq), more: false };
+    }
+    place = startOf(place.phase === 'open' ? 'closed' : 'changes', place.upTo);
+  }
+}
+
+/** The next page of what changed for a user since a cursor. With no usable cursor, everything. */
+export function pullJobs(context, user, cursor) {
+  return read(context, async (tx) => {
+    const company = await tx.db
+      .selectFrom('companies')
+      .select(['syncEpoch', 'syncSeq'])
+      .where('id', '=', user.companyId)
+      .executeTakeFirstOrThrow();
+    const held = readCursor(user, company, cursor);
+    const start = held ?? startOf('open', company.syncSeq);
+    const { ids, place, more } = await nextPage(tx.db, user, company, start);
+    const named = await readJobs(tx, [...new Set(ids)]);
+    return {
+      jobs: named.filter((job) => maySee(user, job)),
+      removedIds: named.filter((job) => !maySee(user, job)).map(({ id }) => id),
+      cursor: writeCursor(user, company, place),
+      more,
+      reset: held === null,
+    };
+  });
+}

@@ -1,0 +1,1 @@
+export const startOutbox = (_context) => ({ async stop() {} });

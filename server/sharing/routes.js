@@ -1,0 +1,1 @@
+export function apiRoutes(_api, _context) {}
