@@ -1,0 +1,40 @@
+import { maySee, Refusal } from './records.js';
+
+const PAGE_SIZE = 200;
+
+export function jobRoutes({ company, users, jobs, history, jobFor, changeJob }) {
+  function getJobs({ user, params }) {
+    const [role, place] = params.updatedSince?.split(':') ?? [];
+    const reset = role !== user.role;
+    const start = reset ? 0 : Number(place);
+    const end = Math.min(start + PAGE_SIZE, history.length);
+    const changed = [...new Set(history.slice(start, end).map(({ id }) => jobs.get(id)))];
+    const wasSeen = ({ id }) => history.some((job) => job.id === id && maySee(user, job));
+    return {
+      jobs: changed.filter((job) => maySee(user, job)),
+      removedIds: changed.filter((job) => !maySee(user, job) && wasSeen(job)).map(({ id }) => id),
+      cursor: `${user.role}:${end}`,
+      more: end < history.length,
+      reset,
+    };
+  }
+
+  function patchJob({ user, body: { version, ...changes } }, id) {
+    if (user.role !== 'admin') throw new Refusal(403, 'admin_only');
+    const job = jobFor(user, id);
+    if (version !== job.version) throw new Refusal(409, 'version_conflict', { job });
+    return changeJob(id, changes);
+  }
+
+  return {
+    'GET /api/me': ({ user }) => ({ user, company, mapTilesUrl: null }),
+    'GET /api/staff': () => ({
+      staff: users
+        .filter(({ companyId }) => companyId)
+        .map(({ id, displayName, email, role }) => ({ id, displayName, email, role })),
+    }),
+    'GET /api/jobs': getJobs,
+    'GET /api/jobs/:id': ({ user }, id) => jobFor(user, id),
+    'PATCH /api/jobs/:id': patchJob,
+  };
+}
