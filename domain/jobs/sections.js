@@ -22,16 +22,16 @@ export function countSections(jobs, sectionOf) {
   return sections;
 }
 
-/** The first `limit` jobs, each section under its heading: `{ section, count }`, `{ section, job }`. */
+/** The first `limit` jobs as rows of `{ section, job }`, each section after a row with no job. */
 export function listRows({ jobs, sections }, limit) {
   const rows = [];
   let start = 0;
-  for (const { name, count } of sections) {
-    const shown = jobs.slice(start, Math.min(start + count, limit));
+  for (const section of sections) {
+    const shown = jobs.slice(start, Math.min(start + section.count, limit));
     if (shown.length === 0) break;
-    rows.push({ section: name, count });
-    for (const job of shown) rows.push({ section: name, job });
-    start += count;
+    rows.push({ section, job: null });
+    for (const job of shown) rows.push({ section, job });
+    start += section.count;
   }
   return rows;
 }

@@ -52,6 +52,7 @@ export function createFinder() {
     return {
       words,
       jobs,
+      count: jobs.length,
       total: entries.length,
       statusCounts,
       sections: countSections(jobs, nearestTo ? distanceSection : (job) => dueSection(job, today)),

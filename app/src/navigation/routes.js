@@ -9,6 +9,7 @@ import { FiltersScreen } from '../screens/Jobs/FiltersScreen';
 import { JobDetailScreen } from '../screens/Jobs/JobDetailScreen';
 import { JobsScreen } from '../screens/Jobs/JobsScreen';
 import { ManageJobScreen } from '../screens/Jobs/ManageJobScreen';
+import { NotOnMapScreen } from '../screens/Jobs/NotOnMapScreen';
 import { AcceptOfferScreen } from '../screens/Offers/AcceptOfferScreen';
 import { DeclineOfferScreen } from '../screens/Offers/DeclineOfferScreen';
 import { OffersScreen } from '../screens/Offers/OffersScreen';
@@ -32,6 +33,7 @@ const ROUTES = [
   { name: 'Offers', screen: () => OffersScreen, icon: 'inbox-arrow-down-outline', role: 'admin' },
   { name: 'Settings', screen: () => SettingsScreen, icon: 'cog-outline' },
   { name: 'Filters', screen: () => FiltersScreen, options: SHEET },
+  { name: 'NotOnMap', screen: () => NotOnMapScreen },
   { name: 'JobDetail', screen: () => JobDetailScreen },
   { name: 'ManageJob', screen: () => ManageJobScreen, role: 'admin' },
   { name: 'RecordAttempt', screen: () => RecordAttemptScreen, options: NO_SWIPE_BACK },

@@ -15,4 +15,6 @@ export function Highlighted({ text, words }) {
   );
 }
 
-const styles = StyleSheet.create({ match: { color: colors.text, backgroundColor: '#FFE27A' } });
+const styles = StyleSheet.create({
+  match: { color: colors.text, backgroundColor: colors.highlight },
+});

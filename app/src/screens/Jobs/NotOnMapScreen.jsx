@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { isOnMap } from '../../../../domain/map/pins.js';
+import { dueSection } from '../../../../domain/jobs/due.js';
+import { countSections } from '../../../../domain/jobs/sections.js';
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { Notice } from '../../components/molecules/Notice';
+import { Screen } from '../../components/molecules/Screen';
+import { t } from '../../core/i18n.js';
+import { space } from '../../core/theme.js';
+import { useJobResults } from '../../hooks/useJobResults.js';
+import { useJobSearch } from '../../hooks/useJobSearch.js';
+import { useToday } from '../../hooks/useToday.js';
+import { JobList } from './list/JobList';
+import { useCardProps } from './useCardProps.js';
+
+/** The jobs that match the search and filters, but have no pin. */
+export function NotOnMapScreen({ navigation }) {
+  const { text, filters } = useJobSearch();
+  const today = useToday();
+  const result = useJobResults({ text, filters, today });
+  const card = useCardProps(navigation, today);
+  const jobs = result?.jobs.filter((job) => !isOnMap(job, filters)) ?? [];
+
+  return (
+    <Screen title={t('jobs.notOnMap.title')} scroll={false} onBack={navigation.goBack}>
+      {jobs.length === 0 ? (
+        <EmptyState icon="map-check-outline" title={t('jobs.notOnMap.none')} />
+      ) : (
+        <JobList
+          jobs={jobs}
+          sections={countSections(jobs, (job) => dueSection(job, today))}
+          card={{ ...card, filters, words: result.words }}
+          header={
+            <Notice
+              icon="map-marker-off-outline"
+              text={t('jobs.notOnMap.hint')}
+              style={styles.hint}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { margin: space.md, marginBottom: space.sm } });

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/atoms/IconButton';
+import { Text } from '../../../components/atoms/Text';
+import { t } from '../../../core/i18n.js';
+import { colors, radius } from '../../../core/theme.js';
+import { layout } from '../../../styles/layout.js';
+
+export function FilterButton({ count, onPress }) {
+  return (
+    <IconButton
+      icon="filter-variant"
+      label={t('filters.title')}
+      accessibilityHint={count > 0 ? t('filters.active', { count }) : undefined}
+      onPress={onPress}
+    >
+      {count > 0 && (
+        <View testID="filter-badge" style={[layout.centered, styles.badge]}>
+          <Text variant="caption" weight="bold" color="onPrimary" maxFontSizeMultiplier={1.2}>
+            {count}
+          </Text>
+        </View>
+      )}
+    </IconButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    top: 2,
+    right: 2,
+    minWidth: 18,
+    paddingHorizontal: 4,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+});

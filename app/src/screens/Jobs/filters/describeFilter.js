@@ -1,0 +1,39 @@
+import { formatDay } from '../../../../../domain/dates.js';
+import { MOST_ATTEMPTS, UNASSIGNED } from '../../../../../domain/filters/filters.js';
+import { describeAttempts } from '../../../components/organisms/jobCardFacts.js';
+import { t } from '../../../core/i18n.js';
+
+function describeDueRange({ duePreset, dueFrom, dueTo }, { today }) {
+  if (duePreset)
+    return t(duePreset === 'today' ? 'filters.chip.dueToday' : `filters.preset.${duePreset}`);
+  const short = (day) =>
+    day && formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'MMM d' : 'MMM d, yyyy');
+  const days = { from: short(dueFrom), to: short(dueTo) };
+  if (!dueTo) return t('filters.chip.dueFrom', days);
+  if (!dueFrom) return t('filters.chip.dueTo', days);
+  return t(dueFrom === dueTo ? 'filters.chip.dueOn' : 'filters.chip.dueBetween', days);
+}
+
+function describeAttemptRange({ minAttempts: min, maxAttempts: max }) {
+  if (max === MOST_ATTEMPTS) return t('filters.chip.attemptsFrom', { min });
+  return min === max ? describeAttempts(min) : t('filters.chip.attemptsBetween', { min, max });
+}
+
+function describeAssignee({ assigneeId }, { staff }) {
+  if (assigneeId === UNASSIGNED) return t('jobCard.unassigned');
+  return staff.find(({ id }) => id === assigneeId)?.displayName ?? t('filters.chip.formerStaff');
+}
+
+const DESCRIBERS = {
+  postalCode: ({ postalCode }) => postalCode,
+  street: ({ street }) => t('filters.chip.street', { text: street }),
+  client: ({ client }) => t('filters.chip.client', { text: client }),
+  serviceType: ({ serviceType }) => serviceType,
+  due: describeDueRange,
+  attempts: describeAttemptRange,
+  number: ({ number }) => t('filters.chip.number', { text: number }),
+  assignee: describeAssignee,
+};
+
+/** The words on the chip of the filter called `name`. `context` is `{ today, staff }`. */
+export const describeFilter = (name, filters, context) => DESCRIBERS[name](filters, context);

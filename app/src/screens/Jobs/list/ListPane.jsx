@@ -1,0 +1,57 @@
+import { useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { EmptyState } from '../../../components/molecules/EmptyState';
+import { PullToRefresh } from '../../../components/molecules/PullToRefresh';
+import { t } from '../../../core/i18n.js';
+import { useSyncStatus } from '../../../hooks/useSyncStatus.js';
+import { JobList } from './JobList';
+import { NoJobs } from './NoJobs';
+import { NoMatches } from './NoMatches';
+
+// Only a pull shows the spinner: one for a background sync would push the list down.
+function PullToSync(props) {
+  const { syncNow } = useSyncStatus();
+  const [refreshing, setRefreshing] = useState(false);
+  async function refresh() {
+    setRefreshing(true);
+    await syncNow();
+    setRefreshing(false);
+  }
+  return <PullToRefresh {...props} refreshing={refreshing} onRefresh={refresh} />;
+}
+
+const pullToSync = <PullToSync />;
+
+/** The matching jobs or, when there are none, the reason and any close matches. */
+export function ListPane({ result, resultKey, search, card }) {
+  const listed = useMemo(() => {
+    if (!result?.closeMatches.length) return result;
+    const jobs = result.closeMatches;
+    return { jobs, sections: [{ name: 'close', count: jobs.length }] };
+  }, [result]);
+
+  if (!result) return <EmptyState busy title={t('jobs.empty.opening')} />;
+
+  if (listed.jobs.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={pullToSync}>
+        {result.total === 0 ? (
+          <NoJobs />
+        ) : (
+          <NoMatches search={search} suggested={result.suggestions.length > 0} />
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <JobList
+      jobs={listed.jobs}
+      sections={listed.sections}
+      resultKey={resultKey}
+      card={{ ...card, words: result.words }}
+      header={result.count === 0 ? <NoMatches brief search={search} /> : null}
+      refreshControl={pullToSync}
+    />
+  );
+}

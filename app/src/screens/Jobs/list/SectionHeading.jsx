@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/atoms/Text';
+import { formatCount } from '../../../core/format.js';
+import { t } from '../../../core/i18n.js';
+import { colors, space } from '../../../core/theme.js';
+import { layout } from '../../../styles/layout.js';
+
+/** The copy that is `stuck` to the top is hidden from screen readers, which find the original. */
+export function SectionHeading({ section: { name, count }, stuck }) {
+  const text = {
+    variant: 'section',
+    color: name === 'overdue' ? 'error' : 'secondary',
+    maxFontSizeMultiplier: 1.5,
+  };
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-level={2}
+      aria-hidden={stuck}
+      testID={stuck ? 'stuck-section' : undefined}
+      style={[layout.row, styles.heading]}
+    >
+      <Text {...text} style={layout.fill}>
+        {t(`jobs.section.${name}`)}
+      </Text>
+      {name !== 'close' && <Text {...text}>{formatCount(count)}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    paddingTop: space.xs,
+    paddingBottom: 6,
+    paddingHorizontal: space.md + 2,
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,45 @@
+import { day, freeText, record } from '../schemas/fields.js';
+import { dueRange, MOST_ATTEMPTS } from './filters.js';
+
+const ATTEMPTS_PATTERN = /^0*\d{0,2}$/;
+
+const attempts = () => freeText().matches(ATTEMPTS_PATTERN, 'filters.error.attempts');
+
+const optionalDay = () => day().transform((value) => value || undefined);
+
+// A half-typed or empty bound is not a reversed range.
+const notBelow = (other, message, order) => ({
+  name: 'order',
+  message,
+  test: (value, { parent }) => !value || !parent[other] || !(order(value) < order(parent[other])),
+});
+
+export const filterFormSchema = record({
+  minAttempts: attempts(),
+  maxAttempts: attempts().test(notBelow('minAttempts', 'filters.error.attemptsReversed', Number)),
+  dueFrom: optionalDay(),
+  dueTo: optionalDay().test(notBelow('dueFrom', 'filters.error.dueReversed', String)),
+  postalCode: freeText(),
+  number: freeText(),
+});
+
+/** The sheet's values: numbers as typed text, and a preset's days spelled out. */
+export const toFilterForm = (filters, today) => ({
+  ...filters,
+  ...dueRange(filters, today),
+  minAttempts: String(filters.minAttempts),
+  maxAttempts: String(filters.maxAttempts),
+});
+
+/** The filters that the sheet's values stand for, or null while they are not valid. */
+export function fromFilterForm(values) {
+  if (!filterFormSchema.isValidSync(values)) return null;
+  return {
+    ...values,
+    ...(values.duePreset && { dueFrom: '', dueTo: '' }),
+    minAttempts: Number(values.minAttempts),
+    maxAttempts: Number(values.maxAttempts.trim() || MOST_ATTEMPTS),
+    postalCode: values.postalCode.trim(),
+    number: values.number.trim(),
+  };
+}
