@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { localStamp } from '../../../domain/dates.js';
+import { uploadForm } from '../../testing/client.js';
+import { makePhoto } from '../../testing/photos.js';
+
+const uploadRow = (kind, except) => ({
+  route: 'POST /api/attachments',
+  note: kind,
+  allows: 'jobHolders',
+  except,
+  async prepare({ job }) {
+    const fields = { id: randomUUID(), jobId: job.id, kind, capturedAt: localStamp(Date.now()) };
+    const bytes = kind === 'photo' ? await makePhoto() : Buffer.from('%PDF-1.7\n');
+    return { body: uploadForm({ ...fields, jobVersion: job.version }, { bytes }) };
+  },
+});
+
+export const accessRows = [
+  uploadRow('photo'),
+  uploadRow('affidavit'),
+  uploadRow('document', { assignee: 403 }),
+  {
+    route: 'GET /api/attachments/:id',
+    allows: 'jobHolders',
+    prepare: async ({ backend, job }) => ({
+      path: `/api/attachments/${(await backend.addDocument(job)).id}`,
+    }),
+  },
+  {
+    route: 'GET /api/attachments/:id/stamped',
+    allows: 'jobHolders',
+    async prepare({ backend, job }) {
+      const { photoIds } = await backend.addAttempt(backend.server, job);
+      return { path: `/api/attachments/${photoIds[0]}/stamped` };
+    },
+  },
+];

@@ -1,0 +1,1 @@
+<!doctype html><title>A framed page</title>
