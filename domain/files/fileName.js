@@ -1,6 +1,8 @@
-// Path separators, what Windows and FAT cards refuse, control codes and direction overrides.
+// Path separators, what Windows and FAT cards refuse, and invisible marks that can disguise
+// an extension.
 // eslint-disable-next-line no-control-regex
-const UNSAFE = /[/\\:*?"<>|%#\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069]/g;
+const UNSAFE =
+  /[/\\:*?"<>|\u0000-\u001f\u007f-\u009f\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const EXTENSION = /\.[a-z0-9]{1,8}$/i;
 
 // Sixty characters of any script fit the 255 bytes that file systems allow.
@@ -8,7 +10,7 @@ const STEM_LENGTH = 60;
 
 /** A name that people typed, as one plain file name that keeps its extension. */
 export function safeFileName(name) {
-  const plain = name.replace(UNSAFE, '_').trim();
+  const plain = (name ?? '').normalize('NFC').replace(UNSAFE, '_').trim();
   const extension = EXTENSION.exec(plain)?.[0] ?? '';
   const stem = plain.slice(0, plain.length - extension.length).replace(/^[.\s]+|[.\s]+$/g, '');
   return `${[...stem].slice(0, STEM_LENGTH).join('') || 'file'}${extension}`;

@@ -1,28 +1,27 @@
+import { affidavitRefusal } from '../affidavit/rules.js';
 import * as field from './fields.js';
 
-const attemptIds = () =>
-  field
-    .list(field.id())
-    .required('affidavit.refusal.no_attempts')
-    .min(1, 'affidavit.refusal.no_attempts');
-
 /** What the signer may add to the record before signing. */
-export const affidavitFormSchema = field.record({
-  court: field.freeText(),
-  caseTitle: field.freeText(),
-  caseNumber: field.freeText(),
-  recipientName: field.requiredText(),
-  papers: field.freeText(),
-  attemptIds: attemptIds(),
-});
+export const affidavitFormSchema = (job, userId) =>
+  field.record({
+    court: field.freeText(),
+    caseTitle: field.freeText(),
+    caseNumber: field.freeText(),
+    recipientName: field.requiredText(),
+    papers: field.freeText(),
+    attemptIds: field.list(field.id()).test('signable', (ids, { createError }) => {
+      const refusal = affidavitRefusal(job, userId, ids);
+      return refusal ? createError({ message: `affidavit.refusal.${refusal}` }) : true;
+    }),
+  });
 
 export const affidavitSchema = field.record({
   id: field.id(),
   jobId: field.id(),
-  attemptIds: attemptIds(),
+  attemptIds: field.list(field.id()).required(field.REQUIRED).min(1, field.REQUIRED),
   signedAt: field.stamp().required(field.REQUIRED),
   attachmentId: field.id(),
-  signatureId: field.id(),
+  signatureId: field.id().notRequired(),
 });
 
 export const signatureSchema = field.record({ id: field.id() });

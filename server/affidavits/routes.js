@@ -1,1 +1,27 @@
-export function apiRoutes(_api, _context) {}
+import { LIMITS } from '../../domain/limits.js';
+import { affidavitSchema, signatureSchema } from '../../domain/schemas/affidavit.js';
+import { sendStoredFile } from '../files/send.js';
+import { onlyFile, withUpload } from '../files/upload.js';
+import { validate } from '../http/validate.js';
+import { fileAffidavit } from './affidavits.js';
+import { saveSignature, signatureFile } from './signatures.js';
+
+const fileLimit = () => ({ what: 'A signature', maxBytes: LIMITS.photoBytes });
+
+export function apiRoutes(api, context) {
+  api.get('/signature', { compress: false }, async ({ user }, reply) =>
+    sendStoredFile(context, reply, await signatureFile(context, user)),
+  );
+
+  api.put('/signature', (request) =>
+    withUpload(context, request, { fileLimit }, (upload) => {
+      const { id } = validate(signatureSchema, upload.fields);
+      return saveSignature(context, request.user, id, onlyFile(upload));
+    }),
+  );
+
+  api.post('/affidavits', ({ user, body }, reply) => {
+    reply.code(201);
+    return fileAffidavit(context, user, validate(affidavitSchema, body));
+  });
+}

@@ -1,0 +1,42 @@
+import { affidavitRefusal } from '../../domain/affidavit/rules.js';
+import { once } from '../db/once.js';
+import { insertRows } from '../db/rows.js';
+import { listAttachments, requireAttachment } from '../files/attachments.js';
+import { Refusal } from '../http/refusal.js';
+import { changeJobs } from '../jobs/changes.js';
+import { readJobFor } from '../jobs/read.js';
+import { t } from '../wording.js';
+
+const refusal = (code) => new Refusal(409, code, t(`affidavit.refusal.${code}`));
+
+async function checkAffidavit(change, user, { jobId, attemptIds, attachmentId, signatureId }) {
+  const broken = affidavitRefusal(await readJobFor(change, user, jobId), user.id, attemptIds);
+  if (broken) throw refusal(broken);
+  if (!user.signatureId) throw refusal('no_signature');
+  if (signatureId && signatureId !== user.signatureId) throw refusal('signature_changed');
+
+  const pdf = await requireAttachment(change, user, attachmentId);
+  const isTheirs = pdf.kind === 'affidavit' && pdf.jobId === jobId && pdf.createdBy === user.id;
+  if (!isTheirs || pdf.listed) throw refusal('wrong_attachment');
+}
+
+/** Records a signing, and only then shows its uploaded PDF on the job. */
+export function fileAffidavit(context, user, signing) {
+  const { attemptIds, ...facts } = signing;
+  return changeJobs(context, user.companyId, (change) =>
+    once(change, { kind: 'affidavit', id: signing.id, user, content: signing }, async () => {
+      await checkAffidavit(change, user, signing);
+      const row = {
+        ...facts,
+        signerId: user.id,
+        signatureId: user.signatureId,
+        receivedAt: change.at,
+      };
+      const links = attemptIds.map((attemptId) => ({ affidavitId: row.id, attemptId }));
+      await insertRows(change.db, 'affidavits', [row]);
+      await insertRows(change.db, 'affidavitAttempts', links);
+      await listAttachments(change, row.jobId, [row.attachmentId]);
+      return { ...row, attemptIds };
+    }),
+  );
+}
