@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/atoms/Icon';
+import { Text } from '../../components/atoms/Text';
+import { Touchable } from '../../components/atoms/Touchable';
+import { formatFileSize } from '../../core/format.js';
+import { t } from '../../core/i18n.js';
+import { TOUCH_TARGET, space } from '../../core/theme.js';
+import { useKeptDocuments } from '../../hooks/useKeptDocuments.js';
+import { layout } from '../../styles/layout.js';
+import { viewerFor } from './viewerFor.js';
+
+const ICONS = { pdf: 'file-document-outline', image: 'file-image-outline', none: 'file-outline' };
+
+function AttachmentRow({ attachment: { kind, fileName, mimeType, sizeBytes }, kept, onPress }) {
+  const signed = kind === 'affidavit';
+  const details = [
+    signed && t('documents.signed'),
+    formatFileSize(sizeBytes),
+    kept && t('documents.offlineCopy'),
+  ].filter(Boolean);
+  return (
+    <Touchable
+      aria-label={[fileName, ...details].join(', ')}
+      style={[layout.row, styles.row]}
+      onPress={onPress}
+    >
+      <Icon name={signed ? 'file-sign' : ICONS[viewerFor(mimeType)]} color="primary" size={24} />
+      <View style={layout.fill}>
+        <Text numberOfLines={2}>{fileName}</Text>
+        <Text variant="caption" color="secondary">
+          {details.join(' · ')}
+        </Text>
+      </View>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+/** A job's documents and affidavits. Photos are shown with their attempts. */
+export function AttachmentList({ job, onOpen }) {
+  const keptIds = useKeptDocuments(job.id);
+  const attachments = job.attachments.filter(({ kind }) => kind !== 'photo');
+  if (attachments.length === 0) return <Text color="secondary">{t('documents.none')}</Text>;
+  return attachments.map((attachment) => (
+    <AttachmentRow
+      key={attachment.id}
+      attachment={attachment}
+      kept={keptIds.includes(attachment.id)}
+      onPress={() => onOpen(attachment.id)}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET, gap: space.md } });

@@ -1,0 +1,42 @@
+import { t } from '../../core/i18n.js';
+
+export class BrokenDownloadError extends Error {
+  constructor() {
+    super(t('documents.problem.broken.title'));
+    this.name = 'BrokenDownloadError';
+  }
+}
+
+// Under the job's folder, so that they go when the job does.
+const folderOf = (jobId) => `jobs/${jobId}/documents`;
+
+export const documentName = ({ jobId, id }) => `${folderOf(jobId)}/${id}`;
+
+export const keptDocumentIds = ({ cache }, jobId) => cache.files.list(folderOf(jobId));
+
+/** One account's documents. A download is used only if it matches the job's record of it. */
+export function documentFiles({ api, cache: { files } }, sha256) {
+  const isKept = async (attachment) =>
+    (await files.size(documentName(attachment))) === attachment.sizeBytes;
+
+  async function download(attachment) {
+    const bytes = await api.downloadAttachment(attachment.id);
+    const whole =
+      bytes.length === attachment.sizeBytes && (await sha256(bytes)) === attachment.sha256;
+    if (!whole) throw new BrokenDownloadError();
+    return bytes;
+  }
+
+  return {
+    /** Keeps the document on this device, and resolves to its address there. */
+    async open(attachment) {
+      const name = documentName(attachment);
+      if (!(await isKept(attachment))) await files.write(name, await download(attachment));
+      return files.uri(name);
+    },
+
+    /** Needs no room in the cache, so that a full phone can still save to a card. */
+    bytes: async (attachment) =>
+      (await isKept(attachment)) ? files.read(documentName(attachment)) : download(attachment),
+  };
+}
