@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../dates.js';
 import { hasCoordinates, metresBetween } from '../geo/distance.js';
+import { LIMITS } from '../limits.js';
 import { VERIFIED_WITHIN_M } from './verification.js';
 
 export const DRAFT_OPEN_MS = 10 * MINUTE_MS;
@@ -19,6 +20,15 @@ export const isClosed = (photos, now) =>
   photos.length > 0 &&
   Math.abs(now - Date.parse(earliestPhoto(photos).capturedAt)) >= DRAFT_OPEN_MS;
 
+export const isCapturing = (photos) => photos.some((photo) => photo.state === 'taking');
+
+/** Whether the shutter works now. It waits for the camera, but never for compression. */
+export const takesPhoto = ({ photos, saving }, now) =>
+  !saving &&
+  photos.length < LIMITS.photosPerAttempt &&
+  !isCapturing(photos) &&
+  !isClosed(photos, now);
+
 /** A job's only address, or the only one within 150 m of the fix. Otherwise null. */
 export function preselectAddress(addresses, fix) {
   if (addresses.length === 1) return addresses[0];
@@ -35,3 +45,14 @@ export function withPhrase(notes, phrase) {
   if (before === '') return `${phrase}.`;
   return `${before}${/[.!?,;:]$/.test(before) ? '' : '.'} ${phrase}.`;
 }
+
+/** Whether a draft is still unfinished, and holds a photo or something typed. */
+export const isWorthKeeping = ({ ended, photos, values }) =>
+  !ended &&
+  (photos.length > 0 ||
+    [values.notes, values.personServed, values.personDescription].some((text) => text.trim()));
+
+const startOf = ({ photos }) =>
+  photos.length > 0 ? Date.parse(earliestPhoto(photos).capturedAt) : 0;
+
+export const newestDraftFirst = (a, b) => startOf(b) - startOf(a);

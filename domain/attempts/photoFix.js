@@ -5,6 +5,8 @@ import { isAccurate } from './verification.js';
 export const FIX_BEFORE_PHOTO_MS = 10_000;
 export const FIX_AFTER_PHOTO_MS = 20_000;
 
+const NO_FIX_POSSIBLE = ['denied', 'services_off'];
+
 const radius = (fix) => (fix.accuracyM > 0 ? fix.accuracyM : Infinity);
 
 const lowest = (items, measure) =>
@@ -24,10 +26,6 @@ export function fixForPhoto(photoTime, fixes) {
   return candidates.find(isAccurate) ?? lowest(candidates, radius);
 }
 
-/** How much longer a photo waits for a better fix: 0 once it has an accurate one. */
-export function fixWaitMs({ capturedAt, fix }, now) {
-  if (fix && isAccurate(fix)) return 0;
-  const left = Date.parse(capturedAt) + FIX_AFTER_PHOTO_MS - now;
-  // Setting the clock back must not keep the watch running.
-  return left > 0 && left <= FIX_AFTER_PHOTO_MS ? left : 0;
-}
+/** Whether a photo is still within its 20 s, lacks an accurate fix, and could yet get one. */
+export const awaitsFix = ({ locating, fix, locationIssue }) =>
+  locating && !(fix && isAccurate(fix)) && !NO_FIX_POSSIBLE.includes(locationIssue);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { fixForPhoto, fixWaitMs } from './photoFix.js';
+import { awaitsFix, fixForPhoto } from './photoFix.js';
 
 const PHOTO_TIME = Date.parse('2027-01-05T19:12:00-08:00');
 const fixAt = (seconds, accuracyM) => ({ accuracyM, time: PHOTO_TIME + seconds * 1000 });
@@ -37,11 +37,11 @@ test('keeping only the best fix so far gives the same answer as keeping them all
   fc.assert(property, { seed: 20 });
 });
 
-test('a photo waits out its 20 s unless it has an accurate fix', () => {
-  const photo = (fix) => ({ capturedAt: '2027-01-05T19:12:00.000-08:00', fix });
-  assert.equal(fixWaitMs(photo(null), PHOTO_TIME + 5000), 15_000);
-  assert.equal(fixWaitMs(photo(fixAt(0, 51)), PHOTO_TIME + 5000), 15_000);
-  assert.equal(fixWaitMs(photo(fixAt(0, 50)), PHOTO_TIME + 5000), 0);
-  assert.equal(fixWaitMs(photo(null), PHOTO_TIME + 20_000), 0);
-  assert.equal(fixWaitMs(photo(null), PHOTO_TIME - 3_600_000), 0);
+test('a photo waits for a fix only while an accurate one can still come', () => {
+  const waiting = { locating: true, fix: null, locationIssue: null };
+  assert.equal(awaitsFix(waiting), true);
+  assert.equal(awaitsFix({ ...waiting, fix: fixAt(0, 51) }), true);
+  assert.equal(awaitsFix({ ...waiting, fix: fixAt(0, 50) }), false);
+  assert.equal(awaitsFix({ ...waiting, locationIssue: 'denied' }), false);
+  assert.equal(awaitsFix({ ...waiting, locating: false }), false);
 });

@@ -1,5 +1,59 @@
+import { useState } from 'react';
+import { isWorthKeeping } from '../../../../domain/attempts/draftRules.js';
+import { acceptsAttempts } from '../../../../domain/jobs/status.js';
+import { EmptyState } from '../../components/molecules/EmptyState';
 import { Screen } from '../../components/molecules/Screen';
+import { t } from '../../core/i18n.js';
+import { useDraft } from '../../hooks/useDraft.js';
+import { useDrafts } from '../../hooks/useDrafts.js';
+import { useJob } from '../../hooks/useJob.js';
+import { AttemptForm } from './record/AttemptForm';
 
-export function RecordAttemptScreen({ navigation }) {
-  return <Screen title="RecordAttempt" onBack={navigation.goBack} />;
+/** Opens the job's draft named by `draftId`, else its newest, else a blank one. */
+export function RecordAttemptScreen(props) {
+  if (useDraft().loaded) return <LoadedScreen {...props} />;
+  return (
+    <Screen title={t('record.title')} onClose={props.navigation.goBack}>
+      <EmptyState busy title={t('record.opening')} />
+    </Screen>
+  );
+}
+
+function LoadedScreen({ navigation, route: { params } }) {
+  const job = useJob(params.jobId);
+  const isOpen = job !== null && acceptsAttempts(job.status);
+  const unfinished = useDrafts(params.jobId);
+  const { drafts } = useDraft();
+  const [start, setStart] = useState(
+    () =>
+      unfinished.find(({ id }) => id === params.draftId) ??
+      unfinished[0] ??
+      (isOpen ? drafts.blank(job) : null),
+  );
+  const draft = useDraft(start?.id).draft ?? start;
+  const hasPhotos = draft?.photos.length > 0;
+
+  // Photos taken before the job was canceled or reassigned are still evidence.
+  if (hasPhotos || (draft && isOpen)) {
+    return (
+      <AttemptForm
+        key={draft.id}
+        draft={hasPhotos ? draft : { ...draft, job }}
+        resumed={start.photos.length > 0}
+        onStartNew={isOpen ? () => setStart(drafts.blank(job)) : undefined}
+      />
+    );
+  }
+
+  const discard = { label: t('record.discardDraft'), onPress: () => drafts.discard(draft.id) };
+  return (
+    <Screen title={t('record.title')} onClose={navigation.goBack}>
+      <EmptyState
+        icon="camera-off-outline"
+        title={t(job ? 'record.canceled' : 'record.jobGone')}
+        hint={t('record.noNewAttempts')}
+        action={draft && isWorthKeeping(draft) ? discard : undefined}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+/** While `active`, any way off the screen sets `asking`, to be answered by `leave` or `stay`. */
+export function useLeaveGuard(active) {
+  const navigation = useNavigation();
+  const [action, setAction] = useState(null);
+  const lifted = useRef(false);
+
+  usePreventRemove(active, ({ data }) =>
+    lifted.current ? navigation.dispatch(data.action) : setAction(data.action),
+  );
+
+  return {
+    asking: action !== null,
+    stay: () => setAction(null),
+    leave() {
+      setAction(null);
+      navigation.dispatch(action);
+    },
+    /** Lets the screen go without the question, once its work is saved. */
+    lift() {
+      lifted.current = true;
+    },
+  };
+}

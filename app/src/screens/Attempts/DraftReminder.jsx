@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Notice } from '../../components/molecules/Notice';
+import { t } from '../../core/i18n.js';
+import { useDrafts } from '../../hooks/useDrafts.js';
+
+/** Offers unfinished attempts again where the app opens. It draws nothing when there are none. */
+export function DraftReminder() {
+  const navigation = useNavigation();
+  const drafts = useDrafts();
+  if (drafts.length === 0) return null;
+
+  const [{ id, job }] = drafts;
+  const resume = () => navigation.navigate('RecordAttempt', { jobId: job.id, draftId: id });
+  const action =
+    drafts.length === 1
+      ? { label: t('attempt.resume'), onPress: resume }
+      : { label: t('unsent.review'), onPress: () => navigation.navigate('Unsent') };
+
+  return (
+    <Notice
+      tone="warning"
+      icon="pencil-outline"
+      text={t('unsent.reminder', { count: drafts.length, name: job.recipientName })}
+      action={action}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { borderRadius: 0 } });

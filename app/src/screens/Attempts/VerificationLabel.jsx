@@ -1,0 +1,17 @@
+import { IconLabel } from '../../components/atoms/IconLabel';
+import { formatMetres } from '../../core/format.js';
+import { VERIFICATION_ICONS, describeVerdict, dotted } from './wording.js';
+
+/** "Verified · 40 m", or "Unverified" with its reason. */
+export function VerificationLabel({ attempt, ...props }) {
+  const { gpsVerified, distanceM } = attempt;
+  return (
+    <IconLabel
+      icon={VERIFICATION_ICONS[gpsVerified ? 'verified' : 'unverified']}
+      label={dotted([describeVerdict(attempt), gpsVerified && formatMetres(distanceM)])}
+      color={gpsVerified ? 'success' : 'secondary'}
+      weight="medium"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useFormik } from 'formik';
+import { StyleSheet, View } from 'react-native';
+import { noteFormSchema } from '../../../../../domain/schemas/attempt.js';
+import { Button } from '../../../components/atoms/Button';
+import { ConfirmDialog } from '../../../components/molecules/ConfirmDialog';
+import { Notice } from '../../../components/molecules/Notice';
+import { t } from '../../../core/i18n.js';
+import { useAttemptActions } from '../../../hooks/useAttemptActions.js';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard.js';
+import { layout } from '../../../styles/layout.js';
+import { NotesField } from '../NotesField';
+
+export function NotesEditor({ attempt, onDone }) {
+  const { editNotes } = useAttemptActions();
+  const form = useFormik({
+    initialValues: { notes: attempt.notes },
+    validationSchema: noteFormSchema,
+    async onSubmit(values, { setStatus }) {
+      const { notes } = noteFormSchema.cast(values);
+      try {
+        if (notes !== attempt.notes) await editNotes(attempt, notes);
+        onDone();
+      } catch (error) {
+        setStatus(error.message);
+      }
+    },
+  });
+  const guard = useLeaveGuard(form.dirty);
+
+  return (
+    <>
+      <NotesField
+        autoFocus
+        value={form.values.notes}
+        error={form.errors.notes}
+        onChangeText={form.handleChange('notes')}
+      />
+      {form.status && <Notice tone="error" text={form.status} />}
+      <View style={[layout.wrap, styles.buttons]}>
+        <Button mode="text" label={t('action.cancel')} onPress={onDone} />
+        <Button label={t('attempt.saveNotes')} busy={form.isSubmitting} onPress={form.submitForm} />
+      </View>
+      {guard.asking && (
+        <ConfirmDialog
+          title={t('attempt.leaveNotes.title')}
+          onDismiss={guard.stay}
+          actions={[
+            { label: t('attempt.leaveNotes.stay'), onPress: guard.stay },
+            { label: t('attempt.leaveNotes.discard'), danger: true, onPress: guard.leave },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { justifyContent: 'flex-end' } });

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gallery } from 'react-native-zoom-toolkit';
+import { IconButton } from '../../../components/atoms/IconButton';
+import { Text } from '../../../components/atoms/Text';
+import { Screen } from '../../../components/molecules/Screen';
+import { t } from '../../../core/i18n.js';
+import { space } from '../../../core/theme.js';
+import { layout } from '../../../styles/layout.js';
+import { darkroom } from '../darkroom.js';
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+const labelOf = (index, photos) => t('photos.title', { position: index + 1, total: photos.length });
+
+/** Full-screen photos to swipe and zoom. `captions` and `button` are given the index in view. */
+export function PhotoGallery({ jobId, attemptId, photos, initialIndex = 0, captions, button }) {
+  const navigation = useNavigation();
+  const gallery = useRef(null);
+  const [frame, setFrame] = useState(null);
+  const [wanted, setWanted] = useState(initialIndex);
+  const index = Math.min(wanted, photos.length - 1);
+
+  const step = (by, icon, label) => (
+    <IconButton
+      icon={icon}
+      label={t(label)}
+      color="onPrimary"
+      disabled={!photos[index + by]}
+      onPress={() => {
+        setWanted(index + by);
+        gallery.current?.setIndex(index + by);
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      title={labelOf(index, photos)}
+      onClose={navigation.goBack}
+      scroll={false}
+      contentStyle={styles.room}
+      buttons={button(index)}
+    >
+      <View
+        testID="photo-gallery"
+        style={styles.frame}
+        onLayout={({
+          nativeEvent: {
+            layout: { width, height },
+          },
+        }) => setFrame({ width, height })}
+      >
+        {frame && (
+          <Gallery
+            // The gallery does not follow a list that shrinks.
+            key={photos.length}
+            ref={gallery}
+            data={photos}
+            keyExtractor={(photo) => photo.id}
+            initialIndex={index}
+            windowSize={3}
+            gap={space.lg}
+            onIndexChange={setWanted}
+            renderItem={(photo, position) => (
+              <ZoomablePhoto
+                jobId={jobId}
+                attemptId={attemptId}
+                photo={photo}
+                label={labelOf(position, photos)}
+                frame={frame}
+              />
+            )}
+          />
+        )}
+      </View>
+      <View style={[layout.row, styles.footer]}>
+        {step(-1, 'chevron-left', 'photos.previous')}
+        <View style={layout.fill}>
+          {captions(index)
+            .filter(Boolean)
+            .map((line) => (
+              <Text
+                key={line}
+                variant="caption"
+                color="onPrimary"
+                maxFontSizeMultiplier={1.4}
+                style={styles.caption}
+              >
+                {line}
+              </Text>
+            ))}
+        </View>
+        {step(1, 'chevron-right', 'photos.next')}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { backgroundColor: darkroom.ground },
+  frame: { flex: 1, overflow: 'hidden' },
+  footer: { gap: 0, paddingVertical: space.xs },
+  caption: { textAlign: 'center' },
+});

@@ -1,0 +1,98 @@
+import { CameraView } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { takesPhoto } from '../../../../../domain/attempts/draftRules.js';
+import { LIMITS } from '../../../../../domain/limits.js';
+import { Icon } from '../../../components/atoms/Icon';
+import { Text } from '../../../components/atoms/Text';
+import { Touchable } from '../../../components/atoms/Touchable';
+import { t } from '../../../core/i18n.js';
+import { TOUCH_TARGET, colors, radius, space } from '../../../core/theme.js';
+import { useClockCheck } from '../../../hooks/useClockCheck.js';
+import { layout } from '../../../styles/layout.js';
+import { darkroom } from '../darkroom.js';
+
+/** The preview, filling its parent, with the controls as its siblings. */
+export function LiveCamera({ running, draft, photos, flash, onFlash, onShoot, onFail }) {
+  const camera = useRef(null);
+  const [ready, setReady] = useState(false);
+  const free = useClockCheck((now) => takesPhoto(draft, now));
+
+  return (
+    <>
+      {running && (
+        <CameraView
+          ref={camera}
+          style={StyleSheet.absoluteFill}
+          flash={flash ? 'on' : 'off'}
+          responsiveOrientationWhenOrientationLocked
+          onCameraReady={() => setReady(true)}
+          onMountError={onFail}
+        />
+      )}
+      <View style={styles.controls}>
+        <View style={layout.fill}>{photos}</View>
+        <Touchable
+          aria-label={t('record.takePhoto')}
+          disabled={!ready || !free}
+          style={styles.shutter}
+          onPress={() => onShoot(camera.current)}
+        >
+          <View style={styles.shutterButton} />
+        </Touchable>
+        <View style={styles.right}>
+          <View style={styles.settings}>
+            <Text
+              aria-live="polite"
+              variant="detail"
+              color="onPrimary"
+              maxFontSizeMultiplier={1.2}
+              style={styles.count}
+            >
+              {t('attempt.position', {
+                position: draft.photos.length,
+                total: LIMITS.photosPerAttempt,
+              })}
+            </Text>
+            <Touchable
+              role="switch"
+              aria-label={t('record.flash')}
+              aria-checked={flash}
+              style={[layout.centered, styles.flash]}
+              onPress={() => onFlash(!flash)}
+            >
+              <Icon name={flash ? 'flash' : 'flash-off'} color="onPrimary" size={22} />
+            </Touchable>
+          </View>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const SHUTTER = 68;
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shutter: {
+    width: SHUTTER,
+    height: SHUTTER,
+    padding: 3,
+    borderWidth: 4,
+    borderColor: colors.onPrimary,
+    borderRadius: radius.round,
+    backgroundColor: darkroom.veil,
+  },
+  shutterButton: { flex: 1, borderRadius: radius.round, backgroundColor: colors.onPrimary },
+  right: { flex: 1, alignItems: 'flex-end' },
+  // White on a sunlit door needs something behind it.
+  settings: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: darkroom.veil,
+  },
+  count: { flexShrink: 1, marginLeft: space.md, marginRight: -space.xs, textAlign: 'center' },
+  flash: { width: TOUCH_TARGET, height: TOUCH_TARGET },
+});

@@ -1,0 +1,30 @@
+import { earliestPhoto } from '../../../../domain/attempts/draftRules.js';
+import { formatStamp, localDay } from '../../../../domain/dates.js';
+import { formatMetres } from '../../core/format.js';
+import { t } from '../../core/i18n.js';
+
+export const VERIFICATION_ICONS = { verified: 'shield-check', unverified: 'shield-off-outline' };
+
+export const dotted = (parts) => parts.filter(Boolean).join(' · ');
+
+/** "Verified", or "Unverified" with its reason. */
+export const describeVerdict = ({ gpsVerified, unverifiedReason }) =>
+  gpsVerified
+    ? t('verification.verified')
+    : dotted([t('verification.unverified'), t(`verification.reason.${unverifiedReason}`)]);
+
+export const describeDistance = (metres) =>
+  metres === null ? null : t('attempt.fromAddress', { distance: formatMetres(metres) });
+
+export const describeAccuracy = (metres) =>
+  metres > 0 ? t('attempt.within', { distance: formatMetres(metres) }) : null;
+
+export const describeCoordinates = (lat, lng) =>
+  Number.isFinite(lat) ? `${lat.toFixed(6)}, ${lng.toFixed(6)}` : null;
+
+/** The time that a draft will be recorded with: "9:02 AM" today, "Jan 5, 9:02 AM" otherwise. */
+export function startTime(photos) {
+  const { capturedAt } = earliestPhoto(photos);
+  const isToday = capturedAt.startsWith(localDay(Date.now()));
+  return formatStamp(capturedAt, isToday ? 'h:mm a' : 'MMM d, h:mm a');
+}

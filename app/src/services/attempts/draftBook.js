@@ -1,0 +1,65 @@
+import pLimit from 'p-limit';
+import { isWorthKeeping } from '../../../../domain/attempts/draftRules.js';
+import { StorageFullError } from '../storage/errors.js';
+
+const PREFIX = 'draft/';
+
+const toRecord = ({ id, job, values, photos }) => ({
+  id,
+  job,
+  values,
+  photos: photos.map(({ state, locating, ...photo }) => photo),
+});
+
+const fromRecord = ({ photos, ...draft }) => ({
+  ...draft,
+  photos: photos.map((photo) => ({ ...photo, state: 'storing', locating: false })),
+});
+
+/** The drafts in memory, each mirrored to one key in storage. */
+export function createDraftBook(kept, onChange) {
+  const drafts = new Map();
+  const unwritten = new Set();
+  const inTurn = pLimit(1);
+
+  function show(id, change) {
+    drafts.set(id, { ...drafts.get(id), ...change });
+    onChange(drafts.get(id));
+  }
+
+  const report = (id, error, otherwise) =>
+    show(id, { problem: error instanceof StorageFullError ? 'storage_full' : otherwise });
+
+  // A burst of keystrokes costs one write: each turn stores whatever is latest by then.
+  async function write(id) {
+    if (!unwritten.delete(id)) return;
+    const draft = drafts.get(id);
+    if (isWorthKeeping(draft)) await kept.setJson(PREFIX + id, toRecord(draft));
+    else await kept.remove([PREFIX + id]);
+  }
+
+  return {
+    get: (id) => drafts.get(id),
+    /** Changes a draft in memory only. */
+    show,
+    /** Puts a failure on the draft, for the form to explain. */
+    report,
+
+    /** Changes a draft and stores it. */
+    keep(id, change) {
+      show(id, change);
+      unwritten.add(id);
+      return inTurn(() => write(id)).catch((error) => report(id, error, 'draft_not_stored'));
+    },
+
+    /** One unreadable record does not hide the others. */
+    async readStored() {
+      const keys = await kept.keys(PREFIX);
+      const reads = await Promise.allSettled(keys.map((key) => kept.getJson(key)));
+      return reads
+        .map(({ value }) => value)
+        .filter(Boolean)
+        .map(fromRecord);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import pLimit from 'p-limit';
+import { attemptFolder, photoName } from '../sync/queue/items.js';
+
+const ROOM_FOR_A_PHOTO = { name: 'drafts/room', bytes: 6_000_000 };
+
+const originalsOf = (draftId) => `drafts/${draftId}`;
+const originalName = (draftId, photoId) => `${originalsOf(draftId)}/${photoId}.jpg`;
+
+/**
+ * A draft's photos on disk. The camera's original is kept first, so that a kill during compression
+ * loses nothing; the compressed photo goes where the upload queue expects it.
+ */
+export function createDraftFiles(files, compress) {
+  // Decoding takes tens of megabytes a photo. Removals queue too, behind the work they undo.
+  const inTurn = pLimit(1);
+  const exists = async (name) => (await files.size(name)) !== null;
+
+  // The camera and the compressor write their own files, so a full disk shows only as their
+  // failure. A write of our own makes the job cache give way, or rejects with StorageFullError.
+  async function makeRoom() {
+    await files.write(ROOM_FOR_A_PHOTO.name, new Uint8Array(ROOM_FOR_A_PHOTO.bytes));
+    await files.remove(ROOM_FOR_A_PHOTO.name);
+  }
+
+  const compressed = (uri) =>
+    compress(uri).catch(async () => {
+      await makeRoom();
+      return compress(uri);
+    });
+
+  return {
+    makeRoom,
+
+    keepOriginal: (draftId, photoId, uri) => files.adopt(uri, originalName(draftId, photoId)),
+
+    /** Resolves to false if nothing of the photo is on disk. Safe to repeat. */
+    finish: (draftId, photoId) =>
+      inTurn(async () => {
+        const original = originalName(draftId, photoId);
+        const name = photoName(draftId, photoId);
+        if (!(await exists(name))) {
+          if (!(await exists(original))) return false;
+          await files.adopt(await compressed(await files.uri(original)), name);
+        }
+        await files.remove(original);
+        return true;
+      }),
+
+    removePhoto: (draftId, photoId) =>
+      inTurn(async () => {
+        await files.remove(originalName(draftId, photoId));
+        await files.remove(photoName(draftId, photoId));
+      }),
+
+    removeOriginals: (draftId) => inTurn(() => files.remove(originalsOf(draftId))),
+
+    removePhotos: (draftId) => inTurn(() => files.remove(attemptFolder(draftId))),
+  };
+}

@@ -1,0 +1,96 @@
+import { localStamp } from '../../../../domain/dates.js';
+import { followPhoto } from './followPhoto.js';
+
+/**
+ * Sees each photo of a draft onto disk and gives it its fix. A photo's `state` goes from 'taking'
+ * through 'storing' to 'ready' or 'failed'. `onLocated(id)` follows each change of a fix.
+ */
+export function createDraftPhotos({ book, files, feed, onLocated }) {
+  // By photo id: the work in hand, the camera's file until it is kept, and how to stop locating.
+  const work = new Map();
+  const unkept = new Map();
+  const stopLocating = new Map();
+
+  const photosOf = (id) => book.get(id).photos;
+  const inState = (id, state) => photosOf(id).filter((photo) => photo.state === state);
+  const withChange = (id, photoId, change) => ({
+    photos: photosOf(id).map((photo) => (photo.id === photoId ? { ...photo, ...change } : photo)),
+  });
+
+  function release(photoId) {
+    stopLocating.get(photoId)?.();
+    [work, unkept, stopLocating].forEach((byPhoto) => byPhoto.delete(photoId));
+  }
+
+  function drop(id, photoId, problem) {
+    release(photoId);
+    return book.keep(id, { problem, photos: photosOf(id).filter((photo) => photo.id !== photoId) });
+  }
+
+  async function store(id, photoId) {
+    const setState = (state) => book.show(id, withChange(id, photoId, { state }));
+    setState('storing');
+    try {
+      if (unkept.has(photoId)) await files.keepOriginal(id, photoId, unkept.get(photoId));
+      unkept.delete(photoId);
+      if (await files.finish(id, photoId)) setState('ready');
+      else await drop(id, photoId, 'photo_missing');
+    } catch (error) {
+      setState('failed');
+      book.report(id, error, 'photo_not_stored');
+    }
+  }
+
+  async function take(id, photoId, capture) {
+    try {
+      unkept.set(photoId, await capture());
+    } catch {
+      await drop(id, photoId, 'capture_failed');
+      return files.makeRoom().catch((error) => book.report(id, error, 'capture_failed'));
+    }
+    return store(id, photoId);
+  }
+
+  const settle = (id) => Promise.all(photosOf(id).map((photo) => work.get(photo.id)));
+
+  const restart = (id, state) =>
+    inState(id, state).forEach((photo) => work.set(photo.id, store(id, photo.id)));
+
+  return {
+    settle,
+
+    /** `capture` resolves to the camera's temporary file. The photo's time is that of this call. */
+    add(id, photoId, capture) {
+      const time = Date.now();
+      const photo = { id: photoId, capturedAt: localStamp(time), state: 'taking' };
+      book.show(id, { problem: null, photos: [...photosOf(id), photo] });
+      const stop = followPhoto(feed, time, (place) => {
+        book.keep(id, withChange(id, photoId, place));
+        onLocated(id);
+      });
+      stopLocating.set(photoId, stop);
+      work.set(photoId, take(id, photoId, capture));
+    },
+
+    async remove(id, photoId) {
+      await drop(id, photoId, null);
+      await files.removePhoto(id, photoId);
+    },
+
+    /** Finishes whatever a kill interrupted. */
+    resume: (id) => restart(id, 'storing'),
+
+    /** Whether every photo is on disk, after one more try for those that failed. */
+    async storeAll(id) {
+      const count = photosOf(id).length;
+      await settle(id);
+      restart(id, 'failed');
+      await settle(id);
+      return inState(id, 'ready').length === count;
+    },
+
+    release: (id) => photosOf(id).forEach((photo) => release(photo.id)),
+
+    releaseAll: () => [...stopLocating.keys()].forEach(release),
+  };
+}

@@ -1,0 +1,26 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { LIMITS } from '../../../../domain/limits.js';
+import { discardTemporary, temporarySize } from './photoFile';
+
+// Bounds applied while decoding never enlarge, and keep the full photo out of memory.
+const BOUNDS = { maxWidth: LIMITS.photoLongEdgePx, maxHeight: LIMITS.photoLongEdgePx };
+const QUALITY_STEP = 0.7;
+const LOWEST_QUALITY = 0.05;
+
+/** A temporary JPEG of the photo within the size limits, at `quality` (0 to 1) if that fits. */
+export async function compressPhoto(uri, quality) {
+  const context = ImageManipulator.manipulate(uri, BOUNDS);
+  let image;
+  try {
+    image = await context.renderAsync();
+    for (let compress = quality; compress >= LOWEST_QUALITY; compress *= QUALITY_STEP) {
+      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+      if ((await temporarySize(saved.uri)) <= LIMITS.photoBytes) return saved.uri;
+      discardTemporary(saved.uri);
+    }
+    throw new Error('The photo does not compress to 1 MB');
+  } finally {
+    image?.release();
+    context.release();
+  }
+}

@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+import { createDrafts } from '../services/attempts/drafts.js';
+import { createLocationFeed } from '../services/attempts/locationFeed.js';
+import { newId } from '../services/device/ids.js';
+import {
+  getLocationAccess,
+  requestLocationAccess,
+  watchLocation,
+} from '../services/device/location';
+import { compressPhoto } from '../services/device/photo.js';
+import { ignoreFailure } from '../services/storage/accountStorage.js';
+import { jpegQuality } from './photoQuality.js';
+import { currentAccount, onAccountChange } from './runtime.js';
+
+export const locationFeed = createLocationFeed({
+  getLocationAccess,
+  requestLocationAccess,
+  watchLocation,
+});
+
+/** The signed-in user's drafts by id, and the `service` that changes them. */
+export const useDraftsStore = create(() => ({ byId: {}, loaded: false, service: null }));
+
+onAccountChange(async (account) => {
+  useDraftsStore.getState().service?.stop();
+  useDraftsStore.setState({ byId: {}, loaded: false });
+  if (!account) return;
+
+  const update = (change) => account === currentAccount() && useDraftsStore.setState(change);
+  const service = createDrafts({
+    kept: account.kept,
+    queue: account.queue,
+    feed: locationFeed,
+    newId,
+    compress: async (uri) => compressPhoto(uri, await jpegQuality()),
+    onChange: (draft) => update(({ byId }) => ({ byId: { ...byId, [draft.id]: draft } })),
+  });
+  update({ service });
+  await service.load().catch(ignoreFailure);
+  update({ loaded: true });
+});
