@@ -1,6 +1,6 @@
 import { estimateDrive } from './estimate.js';
 import { nearestNeighbour } from './nearestNeighbour.js';
-import { attemptedOn, belongsOnRoute, routableAddresses } from './stops.js';
+import { attemptedOn, routableAddresses } from './stops.js';
 
 function orderAfresh(candidates, here) {
   const done = candidates.filter((candidate) => candidate.attempted);
@@ -30,14 +30,13 @@ function withDrives(ordered, here) {
 }
 
 /**
- * What a route day comes to, given the jobs on the phone and the user's position (or null):
+ * What a current route comes to, given its jobs and the user's position (or null):
  * `stops` in order, the `unroutable` jobs, the `next` stop, and totals for the driving left.
  */
-export function planRoute(route, jobById, here) {
+export function planRoute(route, findJob, here) {
   const { day } = route;
-  const candidates = route.stops.flatMap(({ jobId, addressId }) => {
-    const job = jobById(jobId);
-    if (!job || !belongsOnRoute(job, day)) return [];
+  const candidates = route.stops.map(({ jobId, addressId }) => {
+    const job = findJob(jobId);
     const addresses = routableAddresses(job, day);
     return { job, addressId, addresses, attempted: attemptedOn(job, day) };
   });

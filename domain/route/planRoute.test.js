@@ -3,14 +3,24 @@ import { test } from 'node:test';
 import { localDay, localStamp } from '../dates.js';
 import { jobAt, MISSION, NOWHERE, offset } from '../map/testing/places.js';
 import { planRoute } from './planRoute.js';
-import { addStop, emptyRoute, hasStop, keepStops, moveStop, routeOn, settle } from './routeDay.js';
+import {
+  addStop,
+  currentRoute,
+  emptyRoute,
+  hasStop,
+  keepStops,
+  moveStop,
+  settle,
+} from './routeDay.js';
 
 const TODAY = '2027-01-06';
 
 const east = (metres) => jobAt(offset(0, metres));
-const pick = (jobs, day = TODAY) => jobs.map(({ id }) => id).reduce(addStop, emptyRoute(day));
+const pick = (jobs, day = TODAY) =>
+  jobs.map(({ id }) => id).reduce(addStop, currentRoute, emptyRoute(day));
+const finder = (jobs) => (id) => jobs.find((job) => job.id === id);
 const plan = (route, jobs, here) =>
-  planRoute(route, (id) => jobs.find((job) => job.id === id), here);
+  planRoute(currentRoute(route, TODAY, finder(jobs)), finder(jobs), here);
 const idsOf = (jobs) => jobs.map(({ id }) => id);
 const orderOf = ({ stops }) => idsOf(stops.map(({ job }) => job));
 
@@ -85,6 +95,15 @@ test('a job that is gone, canceled or closed leaves; one served today stays as d
   assert.equal(planned.totalMeters, planned.next.drive.metres);
 });
 
+test('a route takes a job once, and at most 25 of them', () => {
+  const jobs = Array.from({ length: 26 }, (_, index) => east(index * 100));
+  const { stops } = pick([jobs[0], ...jobs]);
+  assert.deepEqual(
+    stops.map(({ jobId }) => jobId),
+    idsOf(jobs.slice(0, 25)),
+  );
+});
+
 test('removing the last stop forgets a manual order', () => {
   const job = east(100);
   const route = { ...pick([job]), order: 'manual' };
@@ -107,10 +126,10 @@ for (const zone of ['America/Los_Angeles', 'Pacific/Auckland']) {
         attempted(east(100), `${TODAY}T00:10`),
         attempted(east(200), '2027-01-05T23:50'),
       ];
-      const route = routeOn(pick(jobs), today);
+      const route = currentRoute(pick(jobs), today, finder(jobs));
       assert.ok(hasStop(route, jobs[0].id));
       assert.equal(plan(route, jobs, MISSION).next.job, jobs[1]);
-      assert.deepEqual(routeOn(pick(jobs, '2027-01-05'), today).stops, []);
+      assert.deepEqual(currentRoute(pick(jobs, '2027-01-05'), today, finder(jobs)).stops, []);
     });
   }
 }

@@ -8,7 +8,7 @@ export const attemptedOn = (job, day) => job.attempts.some((attempt) => dayOf(at
 
 /** A closed job is no longer worth a drive, but one closed by today's visit stays as done. */
 export const belongsOnRoute = (job, day) =>
-  isOpen(job.status) || (job.status !== 'canceled' && attemptedOn(job, day));
+  Boolean(job) && (isOpen(job.status) || (job.status !== 'canceled' && attemptedOn(job, day)));
 
 /** The located addresses of a job, without those found bad on an earlier day if others remain. */
 export function routableAddresses(job, day) {

@@ -1,1 +1,45 @@
-export default {};
+export default {
+  map: {
+    name: 'Map of jobs',
+    fit: 'Fit to results',
+    locate: 'My location',
+    locating: 'Finding your location',
+    locationOff: 'Location is off for this app. Allow it in your settings to use your position.',
+    noFix: 'Your location was not found. Try again in the open.',
+    noKey: 'The map is not set up',
+    noKeyHint:
+      'This build of the app has no Google Maps key. Tell your admin. The list, the route and Navigate still work.',
+    tilesFrom: 'Map: {{host}}',
+    marker: {
+      job: '{{name}}, {{status}}, {{street}}',
+      approximateJob: '{{name}}, {{status}}, {{street}}, approximate',
+      address: '{{count}} jobs at {{street}}: {{mix}}',
+      spot: '{{count}} jobs here: {{mix}}',
+      area: '{{count}} jobs in this area: {{mix}}',
+      cluster_one: '{{count}} job: {{mix}}. Zoom in',
+      cluster_other: '{{count}} jobs: {{mix}}. Zoom in',
+    },
+    card: {
+      name: 'Selected job',
+      page: {
+        address: '{{page}} of {{pages}} at this address',
+        spot: '{{page}} of {{pages}} here',
+        area: '{{page}} of {{pages}} in this area',
+      },
+      approximate: 'Approximate: shown at the centre of its ZIP code',
+      previous: 'Previous job',
+      next: 'Next job',
+      navigate: 'Navigate',
+      record: 'Record attempt',
+    },
+  },
+  route: {
+    title: 'Route',
+    noMapsApp: 'No maps app could be opened.',
+    added: "Added to today's route",
+    removed: "Removed from today's route",
+    full: 'A route has at most {{limit}} stops.',
+    onlyOpen: 'Only pending and in-progress jobs go on a route.',
+    notSaved: 'The route could not be saved on this phone.',
+  },
+};

@@ -1,0 +1,42 @@
+// The browser's base map, from the Census Bureau's boundaries in us-atlas. States go into the
+// bundle, so that the map has land with no network; counties are fetched when first needed.
+import { writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { feature } from 'topojson-client';
+import { fromRoot } from '../lib/paths.js';
+
+const require = createRequire(fromRoot('app/package.json'));
+
+function centroidOf(ring) {
+  let [area, lng, lat] = [0, 0, 0];
+  ring.slice(1).forEach(([x1, y1], index) => {
+    const [x0, y0] = ring[index];
+    const cross = x0 * y1 - x1 * y0;
+    area += cross;
+    lng += (x0 + x1) * cross;
+    lat += (y0 + y1) * cross;
+  });
+  const mean = (sum) => Number((sum / (3 * area)).toFixed(3));
+  return { area: Math.abs(area), lat: mean(lat), lng: mean(lng) };
+}
+
+/** A name belongs in the middle of the largest piece. */
+function namePlace({ geometry, properties }) {
+  const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+  const [largest] = polygons.map(([ring]) => centroidOf(ring)).sort((a, b) => b.area - a.area);
+  return largest?.area > 0 ? { name: properties.name, ...largest } : [];
+}
+
+function outlinesOf(layer) {
+  const topology = require(`us-atlas/${layer}-10m.json`);
+  const names = feature(topology, topology.objects[layer])
+    .features.flatMap(namePlace)
+    .sort((a, b) => b.area - a.area)
+    .map(({ name, lat, lng }) => ({ name, lat, lng }));
+  return JSON.stringify({ topology, names });
+}
+
+export default async function writeMapOutlines() {
+  await writeFile(fromRoot('app/generated/states.json'), outlinesOf('states'));
+  await writeFile(fromRoot('app/public/generated/counties.json'), outlinesOf('counties'));
+}
