@@ -1,0 +1,3 @@
+import { useJobsStore } from '../store/jobs.js';
+
+export const useJobsLoaded = () => useJobsStore(({ loaded }) => loaded);

@@ -1,0 +1,23 @@
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { Screen } from '../../components/molecules/Screen';
+import { t } from '../../core/i18n.js';
+import { useJobsLoaded } from '../../hooks/useJobsLoaded.js';
+
+/** Stands in for a job's screen while the cache is loading, and once the job has left it. */
+export function MissingJobScreen({ navigation }) {
+  const loaded = useJobsLoaded();
+  return (
+    <Screen title={t('jobDetail.title')} onBack={navigation.goBack}>
+      {loaded ? (
+        <EmptyState
+          icon="briefcase-remove-outline"
+          title={t('jobDetail.gone')}
+          hint={t('jobDetail.goneHint')}
+          action={{ label: t('jobDetail.backToJobs'), onPress: () => navigation.popToTop() }}
+        />
+      ) : (
+        <EmptyState busy title={t('jobDetail.loading')} />
+      )}
+    </Screen>
+  );
+}
