@@ -1,7 +1,6 @@
 import { parseFee } from '../offers/fee.js';
 import * as field from './fields.js';
 
-export const MAX_OFFER_DOCUMENTS = 10;
 export const OFFER_LINE_LENGTH = 200;
 
 // Strangers fill in this form, and its one-line fields end up on cards and in subjects.

@@ -1,1 +1,37 @@
-export function apiRoutes(_api, _context) {}
+import { mayNotify } from '../../domain/notices/recipients.js';
+import { noticeSchema } from '../../domain/schemas/notice.js';
+import { readAttempt } from '../attempts/read.js';
+import { once } from '../db/once.js';
+import { Refusal, invalid, notFound } from '../http/refusal.js';
+import { validate } from '../http/validate.js';
+import { requireJob } from '../jobs/access.js';
+import { changeJobs, touchJobs } from '../jobs/changes.js';
+import { noticeTypeOf, noticesOf, queueNotices } from './notices.js';
+
+async function notify(change, user, { id, attemptId, type }) {
+  const attempt = await readAttempt(change, attemptId);
+  if (!attempt) throw notFound('attempt');
+  const job = await requireJob(change, user, attempt.jobId);
+  if (type === 'served' && noticeTypeOf(attempt) !== 'served') {
+    throw invalid({ type: 'This attempt did not serve the papers' });
+  }
+  if (!mayNotify(attempt)) {
+    const message = 'This attempt arrived after its job was canceled or reassigned.';
+    throw new Refusal(409, 'late_attempt', `${message} It sends no client notice.`);
+  }
+  await queueNotices(change, job, attempt, type ?? undefined);
+  await touchJobs(change, [job.id]);
+  return { id, notices: await noticesOf(change, attempt) };
+}
+
+export function apiRoutes(api, context) {
+  api.post('/notifications', ({ user, body }, reply) => {
+    const content = validate(noticeSchema, body);
+    reply.code(201);
+    return changeJobs(context, user.companyId, (change) =>
+      once(change, { kind: 'notice', id: content.id, user, content }, () =>
+        notify(change, user, content),
+      ),
+    );
+  });
+}

@@ -1,1 +1,21 @@
-export function apiRoutes(_api, _context) {}
+import { shareSchema } from '../../domain/schemas/share.js';
+import { validate } from '../http/validate.js';
+import { otherServers } from './otherServers.js';
+import { sharePageRoutes } from './page.js';
+import { createShare, readShare } from './shares.js';
+
+export const pageRoutes = sharePageRoutes;
+
+export function apiRoutes(api, context) {
+  api.get('/shares/recipients', async ({ user }) => ({
+    otherServers: await otherServers(context, user),
+  }));
+
+  api.post('/shares', ({ user, body }, reply) => {
+    const share = validate(shareSchema, body);
+    reply.code(201);
+    return createShare(context, user, share);
+  });
+
+  api.get('/shares/:id', ({ user, params }) => readShare(context, user, params.id));
+}

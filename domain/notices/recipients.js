@@ -1,0 +1,14 @@
+const STALE_JOB_FLAGS = ['job_canceled', 'job_reassigned'];
+
+/** A client's contacts that have an email address, each address once. */
+export function mailableContacts(client) {
+  const byEmail = new Map();
+  for (const contact of client?.contacts ?? []) {
+    const email = contact.email?.toLowerCase();
+    if (email && !byEmail.has(email)) byEmail.set(email, { ...contact, email });
+  }
+  return [...byEmail.values()];
+}
+
+/** An attempt that arrived after its job was canceled or reassigned is for the admin alone. */
+export const mayNotify = ({ flags = [] }) => !flags.some((flag) => STALE_JOB_FLAGS.includes(flag));

@@ -1,0 +1,14 @@
+import { formatDay, formatOffset, formatStamp } from '../../domain/dates.js';
+
+// How mails and public pages put things. Their readers are outsiders, anywhere, at any later time.
+
+const DATE = 'EEE, MMM d, yyyy';
+
+export const fullDay = (day) => formatDay(day, DATE);
+
+export const fullStamp = (stamp) =>
+  `${formatStamp(stamp, `${DATE} 'at' h:mm a`)} (${formatOffset(stamp)})`;
+
+/** A plain-text body. Each part is a line, or a list of lines that stay together. */
+export const paragraphs = (...parts) =>
+  `${parts.map((part) => [part].flat().join('\n')).join('\n\n')}\n`;

@@ -1,0 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
+export const accessRows = [
+  {
+    route: 'POST /api/notifications',
+    allows: 'jobHolders',
+    async prepare({ backend, job }) {
+      const attempt = await backend.addAttempt(backend.server, job);
+      return { path: '/api/notifications', body: { id: randomUUID(), attemptId: attempt.id } };
+    },
+  },
+];

@@ -1,0 +1,44 @@
+import { LIMITS } from '../../domain/limits.js';
+import { parseFee } from '../../domain/offers/fee.js';
+import { offerFormSchema } from '../../domain/schemas/offer.js';
+import { sniffType } from '../files/content.js';
+import { invalid, tooLarge } from '../http/refusal.js';
+import { validate } from '../http/validate.js';
+import { createOffer, requireRoom } from './createOffer.js';
+import { todayAt } from './read.js';
+
+export const DOCUMENT_LIMITS = {
+  maxFiles: 10,
+  bytesEach: LIMITS.documentBytes,
+  bytesInAll: 2 * LIMITS.documentBytes,
+};
+
+const EXTENSIONS = {
+  'application/pdf': { usual: '.pdf', pattern: /\.pdf$/i },
+  'image/jpeg': { usual: '.jpg', pattern: /\.jpe?g$/i },
+  'image/png': { usual: '.png', pattern: /\.png$/i },
+};
+
+// The name must end as the bytes begin, or "papers.html" would open as a page once it is saved.
+async function identify(file) {
+  const mimeType = await sniffType(file);
+  if (!mimeType) throw invalid({ documents: `${file.fileName} is not a PDF, JPEG or PNG file` });
+  const { usual, pattern } = EXTENSIONS[mimeType];
+  return { mimeType, fileName: file.fileName + (pattern.test(file.fileName) ? '' : usual) };
+}
+
+/** Checks what the public form sent, and stores it as an offer. A refused one leaves no file. */
+export async function receiveOffer(context, companyId, { fields, files }) {
+  const form = validate(offerFormSchema(await todayAt(context, companyId)), fields);
+  if (files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > DOCUMENT_LIMITS.bytesInAll) {
+    throw tooLarge('All documents together', DOCUMENT_LIMITS.bytesInAll);
+  }
+  const identities = await Promise.all(files.map(identify));
+  await requireRoom(context, companyId);
+  const stored = await Promise.all(files.map((file) => file.keep()));
+  const documents = stored.map((file, index) => ({ ...file, ...identities[index] }));
+
+  const { line1, line2, city, region, postalCode, fee, ...terms } = form;
+  const address = { line1, line2, city, region, postalCode };
+  await createOffer(context, companyId, { ...terms, address, fee: parseFee(fee) }, documents);
+}

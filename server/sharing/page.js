@@ -1,0 +1,64 @@
+import { MINUTE_MS } from '../../domain/dates.js';
+import { findCompany } from '../accounts/companies.js';
+import { isoTime } from '../db/transactions.js';
+import { sendBytes } from '../files/send.js';
+import { stampedPhoto } from '../files/stamp.js';
+import { sendPage } from '../http/pages.js';
+import { Refusal, notFound } from '../http/refusal.js';
+import { readJob } from '../jobs/read.js';
+import { sharedView } from './sharedView.js';
+import { lastDay } from './shareMail.js';
+import { findShare } from './shares.js';
+
+const PAGE = new URL('./page.eta', import.meta.url);
+
+// Stamping takes real work, and anyone with a link can ask for it.
+const PHOTO_OPTIONS = {
+  compress: false,
+  config: { rateLimit: { max: 300, timeWindow: MINUTE_MS } },
+};
+
+async function requireLiveShare(context, token) {
+  const share = await findShare(context, 'token', token);
+  if (!share) {
+    throw new Refusal(404, 'not_found', 'This link is not valid. Check that all of it was copied.');
+  }
+  if (share.expiresAt <= isoTime(context)) {
+    throw new Refusal(
+      410,
+      'expired',
+      'This link has expired. Ask its sender to share the job again.',
+    );
+  }
+  return share;
+}
+
+async function requireSharedPhoto({ db }, share, id) {
+  const photo = await db
+    .selectFrom('attachments')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (share.includePhotos && share.attemptIds.includes(photo?.attemptId)) return photo;
+  throw notFound('photo');
+}
+
+export function sharePageRoutes(app, context) {
+  app.get('/share/:token', async ({ params }, reply) => {
+    const share = await requireLiveShare(context, params.token);
+    const job = await readJob(context, share.jobId);
+    const company = await findCompany(context, share.companyId);
+    return sendPage(reply, PAGE, {
+      title: `Job ${job.number}`,
+      brand: company.name,
+      lastDay: lastDay(company, share),
+      ...sharedView(share, job),
+    });
+  });
+
+  app.get('/share/:token/photos/:id', PHOTO_OPTIONS, async ({ params }, reply) => {
+    const share = await requireLiveShare(context, params.token);
+    const photo = await requireSharedPhoto(context, share, params.id);
+    return sendBytes(reply, await stampedPhoto(context, photo));
+  });
+}
