@@ -1,5 +1,46 @@
-import { Screen } from '../../components/molecules/Screen';
+import { useState } from 'react';
+import { Fact } from '../../components/molecules/Fact';
+import { Panel } from '../../components/molecules/Panel';
+import { StaffPicker } from '../../components/molecules/StaffPicker';
+import { t } from '../../core/i18n.js';
+import { showToast } from '../../core/toast.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useOffer } from '../../hooks/useOffer.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useStaff } from '../../hooks/useStaff.js';
+import { AnswerScreen } from './AnswerScreen';
+import { OfferDocument } from './OfferDocument';
 
-export function AcceptOfferScreen({ navigation }) {
-  return <Screen title="AcceptOffer" onBack={navigation.goBack} />;
+export function AcceptOfferScreen({ navigation, route }) {
+  const { offer, accept, saveDocument } = useOffer(route.params.offerId);
+  const { user } = useSession();
+  const staff = useStaff();
+  const [assigneeId, setAssigneeId] = useState(user.id);
+
+  const answer = useAction(async () => {
+    await accept({ assigneeId });
+    showToast(t('offers.accepted'));
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <AnswerScreen
+      title={t('offers.acceptTitle')}
+      offer={offer}
+      answer={answer}
+      button={{ label: t('offers.accept'), onPress: () => answer.run() }}
+      onBack={navigation.goBack}
+    >
+      <Panel>
+        <StaffPicker user={user} staff={staff} value={assigneeId} onChange={setAssigneeId} />
+      </Panel>
+      <Panel title={t('offers.details')} icon="text-box-outline">
+        <Fact label={t('offers.sender')} value={offer?.fromEmail} />
+        <Fact label={t('offers.description')} value={offer?.description} />
+        {offer?.documents.map((document) => (
+          <OfferDocument key={document.id} document={document} onSave={saveDocument} />
+        ))}
+      </Panel>
+    </AnswerScreen>
+  );
 }

@@ -1,5 +1,49 @@
-import { Screen } from '../../components/molecules/Screen';
+import { useFormik } from 'formik';
+import { declineOfferSchema } from '../../../../domain/schemas/offer.js';
+import { Text } from '../../components/atoms/Text';
+import { TextField } from '../../components/atoms/TextField';
+import { Panel } from '../../components/molecules/Panel';
+import { t } from '../../core/i18n.js';
+import { showToast } from '../../core/toast.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useOffer } from '../../hooks/useOffer.js';
+import { AnswerScreen } from './AnswerScreen';
 
-export function DeclineOfferScreen({ navigation }) {
-  return <Screen title="DeclineOffer" onBack={navigation.goBack} />;
+export function DeclineOfferScreen({ navigation, route }) {
+  const { offer, decline } = useOffer(route.params.offerId);
+
+  const answer = useAction(async (values) => {
+    await decline(values);
+    showToast(t('offers.declined'));
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  const form = useFormik({
+    initialValues: { reason: '' },
+    validationSchema: declineOfferSchema,
+    onSubmit: (values) => answer.run(values),
+  });
+
+  return (
+    <AnswerScreen
+      title={t('offers.declineTitle')}
+      offer={offer}
+      answer={answer}
+      button={{ label: t('offers.decline'), danger: true, onPress: () => form.submitForm() }}
+      onBack={navigation.goBack}
+    >
+      <Panel>
+        <TextField
+          label={t('offers.reason')}
+          multiline
+          numberOfLines={3}
+          value={form.values.reason}
+          error={form.submitCount > 0 && form.errors.reason}
+          onChangeText={form.handleChange('reason')}
+        />
+        <Text variant="caption" color="secondary">
+          {t('offers.reasonHint', { email: offer?.fromEmail })}
+        </Text>
+      </Panel>
+    </AnswerScreen>
+  );
 }

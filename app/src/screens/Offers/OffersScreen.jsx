@@ -1,5 +1,60 @@
+import { IconButton } from '../../components/atoms/IconButton';
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { OfflineBanner } from '../../components/molecules/OfflineBanner';
 import { Screen } from '../../components/molecules/Screen';
+import { describeError } from '../../core/format.js';
+import { t } from '../../core/i18n.js';
+import { useOffers } from '../../hooks/useOffers.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { OfferList } from './OfferList';
+
+function NotLoaded({ online, error, refresh }) {
+  const retry = { label: t('action.retry'), busy: refresh.busy, onPress: () => refresh.run() };
+  if (!online) {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title={t('offers.offline')}
+        hint={t('offers.offlineHint')}
+        action={retry}
+      />
+    );
+  }
+  if (!error) return <EmptyState busy title={t('offers.loading')} />;
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('offers.notLoaded')}
+      hint={describeError(error)}
+      action={retry}
+    />
+  );
+}
 
 export function OffersScreen({ navigation }) {
-  return <Screen title="Offers" onMenu={navigation.openDrawer} />;
+  const status = useSyncStatus();
+  const inbox = useOffers();
+  return (
+    <Screen
+      title={t('offers.title')}
+      onMenu={navigation.openDrawer}
+      actions={
+        <IconButton
+          icon="refresh"
+          color="onPrimary"
+          label={t('offers.refresh')}
+          onPress={() => inbox.refresh.run()}
+        />
+      }
+      banner={<OfflineBanner status={status} />}
+      grouped
+      scroll={!inbox.offers}
+    >
+      {inbox.offers ? (
+        <OfferList {...inbox} onNavigate={navigation.navigate} />
+      ) : (
+        <NotLoaded online={status.online} error={inbox.error} refresh={inbox.refresh} />
+      )}
+    </Screen>
+  );
 }

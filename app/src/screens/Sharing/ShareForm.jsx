@@ -1,0 +1,59 @@
+import { useFormik } from 'formik';
+import { shareFormSchema } from '../../../../domain/schemas/share.js';
+import { Button } from '../../components/atoms/Button';
+import { ActionProblem } from '../../components/molecules/ActionProblem';
+import { Screen } from '../../components/molecules/Screen';
+import { t } from '../../core/i18n.js';
+import { useShareRecipients } from '../../hooks/useShareRecipients.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { ContentsPanel } from './ContentsPanel';
+import { RecipientsPanel } from './RecipientsPanel';
+
+const NOTHING_CHOSEN = {
+  recipients: [],
+  typedEmail: '',
+  includeSummary: true,
+  attemptIds: [],
+  includePhotos: false,
+};
+
+export function ShareForm({ job, send, ...toolbar }) {
+  const { online } = useSyncStatus();
+  const groups = useShareRecipients(job);
+  const form = useFormik({
+    initialValues: NOTHING_CHOSEN,
+    validationSchema: shareFormSchema,
+    onSubmit(values) {
+      const { typedEmail, recipients, ...contents } = shareFormSchema.cast(values);
+      return send.run({ ...contents, recipients: [...recipients, typedEmail].filter(Boolean) });
+    },
+  });
+
+  // The form can be longer than the screen, so the first fault also shows above it.
+  const [fault] = form.submitCount > 0 ? Object.values(form.errors) : [];
+  return (
+    <Screen
+      {...toolbar}
+      grouped
+      banner={
+        <ActionProblem
+          text={fault && t(fault)}
+          error={send.error}
+          online={online}
+          offlineText={t('share.offline')}
+        />
+      }
+      buttons={
+        <Button
+          icon="send"
+          label={t('share.send')}
+          busy={send.busy}
+          onPress={() => form.submitForm()}
+        />
+      }
+    >
+      <RecipientsPanel groups={groups} form={form} />
+      <ContentsPanel attempts={job.attempts} form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { create } from 'zustand';
+import { currentAccount, onAccountChange } from './runtime.js';
+
+// Offers are answered online, so they are never stored on the phone.
+const NOTHING_LOADED = { offers: null, offerUrl: null, error: null };
+
+export const useOffersStore = create(() => NOTHING_LOADED);
+
+// A reply is dropped if a newer load, an answer or another user came while it travelled.
+let generation = 0;
+
+onAccountChange(() => {
+  generation += 1;
+  useOffersStore.setState(NOTHING_LOADED);
+});
+
+export async function loadOffers() {
+  const mine = ++generation;
+  const next = await currentAccount()
+    .api.getOffers()
+    .then(
+      (inbox) => ({ ...inbox, error: null }),
+      (error) => ({ error }),
+    );
+  if (mine === generation) useOffersStore.setState(next);
+}
+
+async function answer(request) {
+  try {
+    const answered = await request;
+    generation += 1;
+    useOffersStore.setState(({ offers }) => ({
+      offers: offers?.map((offer) => (offer.id === answered.id ? answered : offer)) ?? null,
+    }));
+  } catch (error) {
+    if (error.status === 409) await loadOffers();
+    throw error;
+  }
+}
+
+export async function acceptOffer(offerId, choice) {
+  const account = currentAccount();
+  await answer(account.api.acceptOffer(offerId, choice));
+  account.syncNow();
+}
+
+export const declineOffer = (offerId, form) =>
+  answer(currentAccount().api.declineOffer(offerId, form));
