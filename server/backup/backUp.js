@@ -1,0 +1,75 @@
+import { createReadStream } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { sql } from 'kysely';
+import { CommandError } from '../cli/CommandError.js';
+import { copyDemoMark, isEmptyFolder } from '../cli/dataFolder.js';
+import { DATABASE_FILE, openContext } from '../context.js';
+import { inBatches } from '../db/rows.js';
+import { FILES_FOLDER, openFileStore } from '../files/store.js';
+import { renewSyncEpoch } from '../jobs/changes.js';
+
+const FILES_AT_ONCE = 8;
+
+async function checkTarget(source, target) {
+  if (`${target}${path.sep}`.startsWith(`${source}${path.sep}`)) {
+    throw new CommandError(`${target} is inside the data folder. Choose a folder outside it.`);
+  }
+  if (!(await isEmptyFolder(target))) {
+    throw new CommandError(`${target} is not empty. A backup goes in a new or empty folder.`);
+  }
+}
+
+async function storageKeys(dataFolder) {
+  const root = path.join(dataFolder, FILES_FOLDER);
+  const entries = await fs.readdir(root, { recursive: true, withFileTypes: true });
+  return entries.map(({ name }) => name).filter((name) => /^[0-9a-f]{64}$/.test(name));
+}
+
+/** A file's name is the hash of its bytes, so copying it also shows whether it is still whole. */
+async function copyFiles(context, target, onProgress) {
+  const store = await openFileStore(target);
+  const keys = await storageKeys(context.settings.dataFolder);
+  const copied = { files: 0, bytes: 0, damaged: [] };
+
+  async function copy(key) {
+    const file = await store.receive(createReadStream(context.files.pathOf(key)));
+    await file.keep();
+    if (file.sha256 !== key) copied.damaged.push(context.files.pathOf(key));
+    copied.files += 1;
+    copied.bytes += file.sizeBytes;
+  }
+
+  for (const batch of inBatches(keys, FILES_AT_ONCE)) {
+    await Promise.all(batch.map(copy));
+    onProgress?.({ done: copied.files, total: keys.length });
+  }
+  return copied;
+}
+
+async function copyDatabase(context, folder) {
+  await fs.mkdir(folder, { recursive: true, mode: 0o700 });
+  // This reads one snapshot, and holds up no writer.
+  await sql`vacuum into ${path.join(folder, DATABASE_FILE)}`.execute(context.db);
+  const copy = await openContext({ ...context.settings, dataFolder: folder });
+  await renewSyncEpoch(copy).finally(copy.close);
+}
+
+/**
+ * Copies a data folder that may be in use. A file is on disk before any row names it, so copying
+ * the database first and the files second leaves no row without its file. The database moves into
+ * place last: a folder that has one is a whole backup.
+ */
+export async function backUp(context, folder, { onProgress } = {}) {
+  const source = context.settings.dataFolder;
+  const target = path.resolve(folder);
+  await checkTarget(source, target);
+
+  const unfinished = path.join(target, 'unfinished');
+  await copyDatabase(context, unfinished);
+  const copied = await copyFiles(context, target, onProgress);
+  await copyDemoMark(source, target);
+  await fs.rename(path.join(unfinished, DATABASE_FILE), path.join(target, DATABASE_FILE));
+  await fs.rm(unfinished, { recursive: true });
+  return { folder: target, ...copied };
+}

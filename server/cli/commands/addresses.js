@@ -1,0 +1,29 @@
+import fs from 'node:fs/promises';
+import { loadPoints } from '../../geocoding/loadPoints.js';
+import { retryFailedAddresses } from '../../geocoding/retryFailed.js';
+import { withCompany } from '../dataFolder.js';
+import { count, withProgress } from '../progress.js';
+
+export const loadAddresses = (file, { replace, company: companyName }) =>
+  withCompany(companyName, async (context, company) => {
+    const { size } = await fs.stat(file);
+    const share = (bytes) => (size > 0 ? ` (${Math.floor((100 * bytes) / size)}%)` : '');
+    const { loaded, skipped } = await withProgress((show) =>
+      loadPoints(context, company.id, file, {
+        replace,
+        onProgress: (so) => show(`Loading: ${count(so.loaded, 'point')}${share(so.bytesRead)}`),
+      }),
+    );
+    console.log(`Loaded ${count(loaded, 'address point')}.`);
+    for (const { reason, rows, firstRow } of skipped) {
+      console.log(`Skipped ${count(rows, 'row')} with ${reason}, starting at row ${firstRow}.`);
+    }
+
+    const { tried, located } = await retryFailedAddresses(context, company.id);
+    if (tried > 0) {
+      const addresses = count(tried, 'address', 'addresses');
+      console.log(
+        `Located ${located.toLocaleString('en-US')} of ${addresses} that had no coordinates.`,
+      );
+    }
+  });

@@ -1,0 +1,68 @@
+import { userSchema } from '../../../domain/schemas/account.js';
+import { issueToken } from '../../accounts/sessions.js';
+import {
+  addUser,
+  findUserByEmail,
+  listUsers,
+  removeUser,
+  setPassword,
+  setRole,
+} from '../../accounts/users.js';
+import { validate } from '../../http/validate.js';
+import { askPassword } from '../askPassword.js';
+import { CommandError } from '../CommandError.js';
+import { withCompany, withData } from '../dataFolder.js';
+import { printTable } from '../printTable.js';
+import { count } from '../progress.js';
+
+const withUser = (email, work) =>
+  withData(async (context) => {
+    const user = await findUserByEmail(context, email);
+    if (!user?.companyId) {
+      throw new CommandError(`No user has the email ${email}. "psj user list" shows who does.`);
+    }
+    return work(context, user);
+  });
+
+const aRole = (role) => (role === 'admin' ? 'an admin' : 'a server');
+
+export const add = (email, { name, role, company: companyName }) =>
+  withCompany(companyName, async (context, company) => {
+    // Checked now, so that nobody types a password twice only to hear of a typo.
+    const names = validate(userSchema, { email, displayName: name });
+    const password = await askPassword();
+    const user = await addUser(context, { ...names, companyId: company.id, role, password });
+    console.log(`Added ${user.displayName} (${user.email}) to ${company.name} as ${aRole(role)}.`);
+  });
+
+export const list = ({ company: companyName }) =>
+  withCompany(companyName, async (context, company) => {
+    const users = await listUsers(context, company.id);
+    printTable(
+      ['EMAIL', 'ROLE', 'NAME'],
+      users.map(({ email, role, displayName }) => [email, role, displayName]),
+    );
+  });
+
+export const changeRole = (email, role) =>
+  withUser(email, async (context, user) => {
+    await setRole(context, user, role);
+    console.log(`${user.displayName} is now ${aRole(role)}.`);
+  });
+
+export const resetPassword = (email) =>
+  withUser(email, async (context, user) => {
+    await setPassword(context, user, await askPassword());
+    console.log(`${user.displayName} has a new password, and is signed out everywhere.`);
+  });
+
+export const remove = (email) =>
+  withUser(email, async (context, user) => {
+    const openJobs = await removeUser(context, user);
+    console.log(`Removed ${user.displayName} and ended their sessions. Their attempts are kept.`);
+    if (openJobs > 0)
+      console.log(`${count(openJobs, 'open job is', 'open jobs are')} now unassigned.`);
+  });
+
+export const token = (email) =>
+  withUser(email, async (context, user) => console.log(await issueToken(context, user.id)));

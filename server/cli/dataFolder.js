@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { listCompanies } from '../accounts/companies.js';
+import { DATABASE_FILE, openContext } from '../context.js';
+import { readSettings } from '../settings.js';
+import { CommandError } from './CommandError.js';
+
+/** The file that marks a demo's data folder, whose passwords are public. */
+export const demoMark = (folder) => path.join(folder, 'demo.json');
+
+export const isDemoFolder = (folder) => existsSync(demoMark(folder));
+
+export const hasDatabase = (folder) => existsSync(path.join(folder, DATABASE_FILE));
+
+export const isEmptyFolder = async (folder) =>
+  !existsSync(folder) || (await fs.readdir(folder)).length === 0;
+
+export async function copyDemoMark(source, target) {
+  if (isDemoFolder(source)) await fs.copyFile(demoMark(source), demoMark(target));
+}
+
+/** Runs `work` on the data folder. Only with `create` does a mistyped PSJ_DATA make a new one. */
+export async function withData(work, { create = false } = {}) {
+  const settings = readSettings(process.env);
+  if (!create && !hasDatabase(settings.dataFolder)) {
+    throw new CommandError(
+      `There is no data in ${settings.dataFolder}. ` +
+        'Set PSJ_DATA to your data folder, or start one with "psj company add NAME".',
+    );
+  }
+  const context = await openContext(settings);
+  try {
+    return await work(context);
+  } finally {
+    await context.close();
+  }
+}
+
+export const isCalled = (company, name) =>
+  company.id === name || company.name.toLowerCase() === name.trim().toLowerCase();
+
+function chooseCompany(companies, name) {
+  if (companies.length === 0) {
+    throw new CommandError('There is no company yet. Add one with "psj company add NAME".');
+  }
+  const matches = companies.filter((company) => name === undefined || isCalled(company, name));
+  if (matches.length === 1) return matches[0];
+  const fault =
+    name === undefined ? 'There are several companies' : `No company is called "${name}"`;
+  const names = companies.map((company) => `"${company.name}"`).join(', ');
+  throw new CommandError(`${fault}. Give --company with one of: ${names}.`);
+}
+
+/** Runs `work(context, company)` for the only company, or the one that `--company` names. */
+export const withCompany = (name, work) =>
+  withData(async (context) => work(context, chooseCompany(await listCompanies(context), name)));

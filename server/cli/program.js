@@ -1,0 +1,130 @@
+import { createRequire } from 'node:module';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
+import { ROLES } from '../../domain/schemas/account.js';
+
+const { version } = createRequire(import.meta.url)('../../package.json');
+
+const MOST_DEMO_JOBS = 100_000;
+
+const SETTINGS_HELP = `
+Settings come from the environment:
+  PSJ_DATA       the data folder (default: ./data)
+  PORT, HOST     where to listen (default: 8080 on 127.0.0.1)
+  PUBLIC_URL     the address that phones and links use, such as https://jobs.example.com
+  SMTP_URL       the mail server, such as smtps://user:password@mail.example.com
+  MAIL_FROM      the sender of notices and share links
+  MAP_TILES_URL  street tiles for the map in a browser
+  TRUST_PROXY    the addresses of a TLS proxy on another machine
+  LOG_LEVEL      debug, info, warn, error or silent`;
+
+const FIRST_STEPS_HELP = `
+To set up a company:
+  psj company add "Bay Legal" --time-zone America/Los_Angeles
+  psj user add ana@example.com --name "Ana Ruiz" --role admin
+  psj import jobs.csv
+  psj serve`;
+
+const IMPORT_HELP = `
+Needed columns: number, recipient_name, service_type, due_date, address, and city or postal_code.
+Others: status, description, instructions, court, case_number, case_title, client, client_contact,
+client_email, client_phone, assignee_email, address2, state, lat, lng.
+Rows that share a number are one job with several addresses. Importing again updates jobs by number.`;
+
+const PASSWORD_HELP = '\nAsks for the password, or reads it from standard input.';
+
+// A command's code loads when it runs, so that a small one doesn't wait for the whole backend.
+const run =
+  (file, name) =>
+  async (...args) =>
+    (await import(`./commands/${file}.js`))[name](...args);
+
+const companyOption = () => new Option('--company <name>', 'which company, if there are several');
+
+function jobCount(text) {
+  if (/^\d+$/.test(text) && Number(text) <= MOST_DEMO_JOBS) return Number(text);
+  throw new InvalidArgumentError('Give a whole number from 0 to 100000.');
+}
+
+export const program = new Command('psj')
+  .description('Run the Process Service Job backend, and look after its data.')
+  .version(version)
+  .showHelpAfterError('Add --help to see how to use this command.')
+  .addHelpText('after', `${FIRST_STEPS_HELP}\n${SETTINGS_HELP}`);
+
+program
+  .command('demo')
+  .description('serve an invented company, to try the app')
+  .option('--jobs <count>', 'how many jobs to invent', jobCount, 150)
+  .addOption(
+    new Option('--host [address]', 'let phones on your network reach the demo').preset('0.0.0.0'),
+  )
+  .action(run('demo', 'demo'));
+
+program
+  .command('serve')
+  .description('serve your data to phones and browsers')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(run('serve', 'serve'));
+
+const company = program.command('company').description('add and list companies');
+company
+  .command('add <name>')
+  .description('add a company')
+  .option('--time-zone <zone>', "such as America/Chicago (default: this machine's)")
+  .action(run('company', 'add'));
+company.command('list').description('list the companies').action(run('company', 'list'));
+
+const user = program.command('user').description('add, list, change and remove users');
+user
+  .command('add <email>')
+  .description('add a user')
+  .requiredOption('--name <name>', 'their name, as it appears on affidavits')
+  .addOption(new Option('--role <role>', 'their role').choices(ROLES).makeOptionMandatory())
+  .addOption(companyOption())
+  .addHelpText('after', PASSWORD_HELP)
+  .action(run('user', 'add'));
+user
+  .command('list')
+  .description('list the users')
+  .addOption(companyOption())
+  .action(run('user', 'list'));
+user
+  .command('role <email>')
+  .description("change a user's role")
+  .addArgument(new Argument('<role>', 'their new role').choices(ROLES))
+  .action(run('user', 'changeRole'));
+user
+  .command('password <email>')
+  .description("reset a user's password, and sign them out everywhere")
+  .addHelpText('after', PASSWORD_HELP)
+  .action(run('user', 'resetPassword'));
+user
+  .command('remove <email>')
+  .description("end a user's access at once; their attempts stay")
+  .action(run('user', 'remove'));
+
+program
+  .command('token <email>')
+  .description("print a bearer token with a user's access, for the office system")
+  .action(run('user', 'token'));
+
+program
+  .command('import <file>')
+  .description('add and update jobs from a CSV file, all or nothing')
+  .option('--dry-run', 'check the file and say what would change, but save nothing')
+  .addOption(companyOption())
+  .addHelpText('after', IMPORT_HELP)
+  .action(run('import', 'importFile'));
+
+program
+  .command('addresses <file>')
+  .description('load address points (an OpenAddresses CSV file), to put jobs on the map')
+  .option('--replace', 'forget the points that were loaded before')
+  .addOption(companyOption())
+  .action(run('addresses', 'loadAddresses'));
+
+program
+  .command('backup <folder>')
+  .description('copy the data to a new folder, even while the backend runs')
+  .addHelpText('after', '\nTo restore, run "psj serve" with PSJ_DATA set to the copy.')
+  .action(run('backup', 'backup'));

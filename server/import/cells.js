@@ -1,0 +1,102 @@
+import { utc } from '@date-fns/utc/utc';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { addDays, isDay } from '../../domain/dates.js';
+import { JOB_STATUSES } from '../../domain/jobs/status.js';
+import { fiveDigitZip } from '../geocoding/zipCodes.js';
+
+/** Why a cell can't be read. Not an Error: a file may hold 100,000, and none needs a stack. */
+export class Unreadable {
+  constructor(cause) {
+    this.cause = cause;
+  }
+}
+
+// Written with spaces, since every separator becomes one. Two-digit years come first: "yyyy" would
+// read 27 as the year 27.
+const DATE_PATTERNS = [
+  ...['M d', 'MMMM d', 'MMMM do', 'd MMMM', 'do MMMM'].flatMap((day) => [
+    `${day} yy`,
+    `${day} yyyy`,
+  ]),
+  'yyyy M d',
+  'yyyy MMMM d',
+];
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
+const CLOCK_TIME = /(?:T|,? )\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]m)?(?:Z|[+-]\d\d:?\d\d)?$/i;
+const SPREADSHEET_DAY_ZERO = '1899-12-30';
+const MID_CENTURY = Date.UTC(2050, 0, 1);
+
+function parseDay(text) {
+  if (/^[4-6]\d{4}(\.\d+)?$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, Math.floor(text));
+  const words = text
+    .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1 $2 $3')
+    .replace(/[\s,./-]+/g, ' ')
+    .replace(/\bsept\b/i, 'Sep');
+  for (const pattern of DATE_PATTERNS) {
+    const date = parse(words, pattern, MID_CENTURY, { in: utc });
+    if (isValid(date) && date.getFullYear() >= 1900) return format(date, 'yyyy-MM-dd');
+  }
+  return null;
+}
+
+/** A calendar date in any US spelling, as YYYY-MM-DD. Dates in digits are month first. */
+export function readDate(cell) {
+  if (isDay(cell)) return cell;
+  const text = cell.replace(/\s+/g, ' ').replace(WEEKDAY, '').replace(CLOCK_TIME, '');
+  const [, first, separator, second] = /^(\d\d?)([./-])(\d\d?)\2\d+$/.exec(text) ?? [];
+  if (first > 12) {
+    return new Unreadable('has the day first; write month/day/year or YYYY-MM-DD in every row');
+  }
+  if (separator === '.' && second <= 12 && Number(first) !== Number(second)) {
+    return new Unreadable('could have the day or the month first; write it as YYYY-MM-DD');
+  }
+  return parseDay(text) ?? new Unreadable('is not a date; write month/day/year or YYYY-MM-DD');
+}
+
+const lettersOf = (text) => text.toLowerCase().replace(/[^a-z]/g, '');
+const STATUS_NAMES = new Map([
+  ...JOB_STATUSES.map((status) => [lettersOf(status), status]),
+  ['new', 'pending'],
+  ['open', 'pending'],
+  ['attempted', 'in_progress'],
+  ['nonserve', 'non_served'],
+  ['nonservice', 'non_served'],
+  ['cancelled', 'canceled'],
+]);
+
+export const readStatus = (cell) =>
+  STATUS_NAMES.get(lettersOf(cell)) ??
+  new Unreadable('is not one of pending, in progress, served, non-served or canceled');
+
+/** Degrees never reach a thousand, so a comma in them can only be a decimal comma. */
+export function readDegrees(cell) {
+  const text = cell.replace(',', '.').replace(/^[−–]/, '-').replace(/°$/, '');
+  return /^[+-]?\d+(\.\d*)?(e[+-]?\d+)?$/i.test(text)
+    ? Number(text)
+    : new Unreadable('is not a number of degrees, such as -122.4194');
+}
+
+export const readPostalCode = (cell) =>
+  fiveDigitZip(cell) ??
+  (/[a-df-z]/i.test(cell) ? cell : new Unreadable('is not a ZIP code of five or nine digits'));
+
+export const readJobNumber = (cell) =>
+  /^\d([.,]\d+)?e\+\d+$/i.test(cell)
+    ? new Unreadable('was shortened by the spreadsheet; format the column as text and save again')
+    : cell;
+
+export const readEmails = (cell) =>
+  cell
+    .replace(/^mailto:/i, '')
+    .split(/[\s,;]+/)
+    .filter(Boolean);
+
+export function readText(cell, { keepLines }) {
+  if (cell.includes('\uFFFD')) {
+    return new Unreadable('has a character that cannot be read; retype it and save as CSV UTF-8');
+  }
+  const text = cell.normalize('NFC');
+  return keepLines ? text.replace(/\r\n?/g, '\n') : text.replace(/\s+/g, ' ');
+}

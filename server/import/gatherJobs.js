@@ -1,0 +1,84 @@
+import { LIMITS } from '../../domain/limits.js';
+import { JOB_COLUMNS } from './jobColumns.js';
+import { quote } from './problems.js';
+import { rowReader } from './readRow.js';
+
+const REQUIRED_OF_A_JOB = ['recipientName', 'serviceType', 'dueDate'];
+const CONTACT_FIELDS = ['contactName', 'contactEmail', 'contactPhone'];
+
+function splitRow({ line1, line2, city, region, postalCode, lat, lng, ...job }) {
+  // Office systems write 0, 0 for an address that they could not locate.
+  const place = lat === 0 && lng === 0 ? {} : { lat, lng };
+  return { job, address: { line1, line2, city, region, postalCode, ...place } };
+}
+
+function* addressFaults(address, nameOf) {
+  if (address.line1 === undefined) yield `${nameOf('line1')} is empty.`;
+  else if (address.city === undefined && address.postalCode === undefined) {
+    yield `${nameOf('city')} and ${nameOf('postalCode')} are both empty; give at least one.`;
+  }
+  if ((address.lat === undefined) !== (address.lng === undefined)) {
+    yield `give both ${nameOf('lat')} and ${nameOf('lng')}, or neither.`;
+  }
+}
+
+function* jobFaults({ fields, addresses }, nameOf) {
+  for (const field of REQUIRED_OF_A_JOB) {
+    if (fields[field] === undefined) yield `${nameOf(field)} is empty.`;
+  }
+  if (fields.clientName === undefined && CONTACT_FIELDS.some((field) => fields[field])) {
+    yield `${nameOf('clientName')} is empty, but the row has a client's contact.`;
+  }
+  if (addresses.length > LIMITS.addressesPerJob) {
+    yield `job ${quote(fields.number)} has ${addresses.length} addresses; the limit is ${LIMITS.addressesPerJob}.`;
+  }
+}
+
+/** A later row of a job may leave the job's cells blank or repeat them, but not contradict them. */
+function* mergeInto(draft, { job, address }, nameOf) {
+  for (const [field, value] of Object.entries(job)) {
+    const earlier = (draft.fields[field] ??= value);
+    if (value !== null && String(earlier) !== String(value)) {
+      yield (
+        `${nameOf(field)} ${quote(String(value))} differs from row ${draft.row}, which has ` +
+        `the same job number and ${quote(String(earlier))}.`
+      );
+    }
+  }
+  const isSame = (other) => Object.keys(address).every((part) => other[part] === address[part]);
+  const isOverLimit = draft.addresses.length > LIMITS.addressesPerJob;
+  if (isOverLimit || !draft.addresses.some(isSame)) draft.addresses.push(address);
+}
+
+/**
+ * Turns rows into drafts, `{ row, fields, addresses }`, one for each job number, and lists every
+ * problem as `{ row, text }`.
+ */
+export function gatherJobs({ rows, headings }, show) {
+  const read = rowReader(headings);
+  const nameOf = (field) => headings[field] ?? JOB_COLUMNS[field][0];
+  const drafts = new Map();
+  const problems = [];
+  const report = (row, texts) => problems.push(...[...texts].map((text) => ({ row, text })));
+
+  rows.forEach(({ row, values, spills }, index) => {
+    if (index % 1000 === 0) show(`Checking row ${row.toLocaleString('en-US')}`);
+    if (spills) {
+      report(row, [
+        'it has more cells than the header; put quotes around text that holds a comma.',
+      ]);
+      return;
+    }
+    const { fields, faults } = read(values);
+    const parts = splitRow(fields);
+    report(row, [...faults, ...addressFaults(parts.address, nameOf)]);
+    if (fields.number === undefined) report(row, [`${nameOf('number')} is empty.`]);
+    if (!fields.number) return;
+    const draft = drafts.get(fields.number);
+    if (draft) report(row, mergeInto(draft, parts, nameOf));
+    else drafts.set(fields.number, { row, fields: parts.job, addresses: [parts.address] });
+  });
+
+  for (const draft of drafts.values()) report(draft.row, jobFaults(draft, nameOf));
+  return { drafts: [...drafts.values()], problems };
+}

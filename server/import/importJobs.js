@@ -1,0 +1,105 @@
+import { listUsers } from '../accounts/users.js';
+import { CommandError } from '../cli/CommandError.js';
+import { count } from '../cli/progress.js';
+import { groupRows, inBatches } from '../db/rows.js';
+import { failedAddresses } from '../geocoding/retryFailed.js';
+import { changeJobs } from '../jobs/changes.js';
+import { createJobs } from '../jobs/create.js';
+import { updateJobs } from '../jobs/update.js';
+import { gatherJobs } from './gatherJobs.js';
+import { planImport } from './planImport.js';
+import { describeRows } from './problems.js';
+import { readJobRows } from './readJobRows.js';
+
+/** Thrown to roll a finished dry run back. */
+class Rehearsal extends Error {
+  constructor(result) {
+    super('A dry run keeps nothing.');
+    this.result = result;
+  }
+}
+
+export const describeIgnored = (ignored) =>
+  ignored.length > 0 ? [`Ignored ${count(ignored.length, 'column')}: ${ignored.join(', ')}.`] : [];
+
+function refusal(problems, ignored) {
+  const rows = new Set(problems.map(({ row }) => row)).size;
+  const summary = `Nothing was imported. Fix ${count(rows, 'row')}, then import the file again.`;
+  return new CommandError(
+    [...describeRows(problems), ...describeIgnored(ignored), summary].join('\n'),
+  );
+}
+
+/** A Map from each email and name, in lower case, to the users who have it. */
+async function staffByName(change) {
+  const users = await listUsers(change, change.companyId);
+  const names = users.flatMap(({ id, email, displayName }) =>
+    [...new Set([email, displayName.toLowerCase()])].map((name) => ({ id, name })),
+  );
+  return groupRows(names, 'name');
+}
+
+async function apply(change, { additions, patches, lastImports }) {
+  await createJobs(change, additions);
+  const changedIds = await updateJobs(change, patches);
+  if (lastImports.length > 0) {
+    await change.db
+      .insertInto('lastImports')
+      .values(lastImports)
+      .onConflict((conflict) =>
+        conflict.column('jobId').doUpdateSet(({ ref }) => ({
+          status: ref('excluded.status'),
+          assignee: ref('excluded.assignee'),
+        })),
+      )
+      .execute();
+  }
+  return changedIds.length;
+}
+
+async function storeDrafts(change, { drafts, problems, headings, ignored }, show) {
+  const staff = await staffByName(change);
+  const totals = { jobs: 0, added: 0, updated: 0, kept: 0 };
+  for (const batch of inBatches(drafts)) {
+    const plan = await planImport(change, batch, { headings, staff });
+    problems.push(...plan.problems);
+    // After a problem, the rest is only planned, to find the other problems.
+    if (problems.length > 0) continue;
+    totals.updated += await apply(change, plan);
+    totals.added += plan.additions.length;
+    totals.kept += plan.kept;
+    totals.jobs += batch.length;
+    show(
+      `Saving job ${totals.jobs.toLocaleString('en-US')} of ${drafts.length.toLocaleString('en-US')}`,
+    );
+  }
+  if (problems.length > 0) throw refusal(problems, ignored);
+
+  const { notLocated } = await failedAddresses(change, change.companyId)
+    .select(({ fn }) => fn.countAll().as('notLocated'))
+    .executeTakeFirstOrThrow();
+  return { ...totals, notLocated, ignored };
+}
+
+async function readDrafts(path, show) {
+  const { rows, headings, ignored } = await readJobRows(path, show);
+  return { ...gatherJobs({ rows, headings }, show), headings, ignored };
+}
+
+/**
+ * Adds or updates every job of a file, or none. The file is read and checked before the write lock
+ * is taken, so that phones wait only while it is saved.
+ */
+export async function importJobs(context, companyId, path, { dryRun, show = () => {} } = {}) {
+  const file = await readDrafts(path, show);
+  try {
+    return await changeJobs(context, companyId, async (change) => {
+      const result = await storeDrafts(change, file, show);
+      if (dryRun) throw new Rehearsal(result);
+      return result;
+    });
+  } catch (error) {
+    if (error instanceof Rehearsal) return error.result;
+    throw error;
+  }
+}

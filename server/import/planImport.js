@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { isNewAssignee, statusAfterImport } from './fieldWork.js';
+import { quote } from './problems.js';
+
+// What a blank cell means. A column that the file lacks leaves its field alone.
+const BLANKS = {
+  description: '',
+  instructions: '',
+  court: null,
+  caseNumber: null,
+  caseTitle: null,
+};
+
+async function storedJobs({ db, companyId }, numbers) {
+  const rows = await db
+    .selectFrom('jobs')
+    .leftJoin('lastImports', 'lastImports.jobId', 'jobs.id')
+    .leftJoin('clients', 'clients.id', 'jobs.clientId')
+    .select(({ exists, selectFrom }) => [
+      'jobs.id',
+      'number',
+      'assigneeId',
+      'jobs.status',
+      'clients.name as clientName',
+      'lastImports.status as importedStatus',
+      'lastImports.assignee as importedAssignee',
+      exists(
+        selectFrom('attempts').select('attempts.id').whereRef('attempts.jobId', '=', 'jobs.id'),
+      ).as('hasAttempts'),
+    ])
+    .where('jobs.companyId', '=', companyId)
+    .where('number', 'in', numbers)
+    .execute();
+  return new Map(rows.map((job) => [job.number, job]));
+}
+
+function clientOf({ clientName, contactName, contactEmail, contactPhone }, headings, stored) {
+  if (!headings.clientName) return undefined;
+  if (!clientName) return null;
+  if (!headings.contactEmail && clientName === stored?.clientName) return undefined;
+  const [email, ...moreEmails] = contactEmail ?? [];
+  const first = { name: contactName, email, phone: contactPhone };
+  const contacts = [first, ...moreEmails.map((other) => ({ email: other }))];
+  return { name: clientName, contacts: Object.values(first).some(Boolean) ? contacts : [] };
+}
+
+function jobOf({ fields, addresses }, headings, stored) {
+  const { number, recipientName, serviceType, dueDate } = fields;
+  const job = {
+    id: stored?.id ?? randomUUID(),
+    number,
+    recipientName,
+    serviceType,
+    dueDate,
+    addresses,
+  };
+  for (const [field, blank] of Object.entries(BLANKS)) {
+    if (headings[field]) job[field] = fields[field] ?? blank;
+  }
+  job.client = clientOf(fields, headings, stored);
+  job.status = stored ? statusAfterImport(stored, fields.status) : (fields.status ?? 'pending');
+  return job;
+}
+
+const whyNobody = (named) =>
+  named.length > 1
+    ? 'is the name of more than one user; give the email instead'
+    : 'is not a user; add them with "psj user add", or leave the cell empty';
+
+/** Works out what some drafts, 500 at most, would do to the company's jobs. Writes nothing. */
+export async function planImport(change, drafts, { headings, staff }) {
+  const stored = await storedJobs(
+    change,
+    drafts.map(({ fields }) => fields.number),
+  );
+  const plan = { additions: [], patches: [], lastImports: [], problems: [], kept: 0 };
+  for (const draft of drafts) {
+    const earlier = stored.get(draft.fields.number);
+    const job = jobOf(draft, headings, earlier);
+    const { status, assignee: assigneeCell = '' } = draft.fields;
+    const assignee = headings.assignee
+      ? (assigneeCell ?? '').toLowerCase()
+      : (earlier?.importedAssignee ?? '');
+    const named = staff.get(assignee) ?? [];
+
+    if (!earlier || isNewAssignee(earlier, assignee)) {
+      job.assigneeId = named[0]?.id ?? null;
+      if (assignee && named.length !== 1) {
+        const text = `${headings.assignee} ${quote(assigneeCell)} ${whyNobody(named)}.`;
+        plan.problems.push({ row: draft.row, text });
+      }
+    }
+    const keptAssignee =
+      assigneeCell && !('assigneeId' in job) && named[0]?.id !== earlier.assigneeId;
+    if (keptAssignee || (status && status !== job.status)) plan.kept += 1;
+
+    (earlier ? plan.patches : plan.additions).push(job);
+    const importedStatus = status ?? earlier?.importedStatus ?? 'pending';
+    if (importedStatus !== earlier?.importedStatus || assignee !== earlier.importedAssignee) {
+      plan.lastImports.push({ jobId: job.id, status: importedStatus, assignee });
+    }
+  }
+  return plan;
+}

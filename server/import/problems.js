@@ -1,0 +1,33 @@
+import { groupRows } from '../db/rows.js';
+
+const LONGEST_QUOTE = 60;
+const LISTED_APART = 5;
+
+/** A cell's text, safe to print on one line. */
+export const quote = (text) =>
+  JSON.stringify(text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
+
+function asRanges(rows) {
+  const ranges = [];
+  for (const row of rows) {
+    if (ranges.at(-1)?.last === row - 1) ranges.at(-1).last = row;
+    else ranges.push({ first: row, last: row });
+  }
+  return ranges.map(({ first, last }) => (first === last ? first : `${first}-${last}`)).join(', ');
+}
+
+/** One line for each `{ row, text }`, in row order. A fault that many rows share gets one line. */
+export function describeRows(problems) {
+  const groups = groupRows(
+    problems.toSorted((a, b) => a.row - b.row),
+    'text',
+  );
+  return [...groups]
+    .flatMap(([text, same]) =>
+      same.length > LISTED_APART
+        ? [{ row: same[0].row, line: `Rows ${asRanges(same.map(({ row }) => row))}: ${text}` }]
+        : same.map(({ row }) => ({ row, line: `Row ${row}: ${text}` })),
+    )
+    .sort((a, b) => a.row - b.row)
+    .map(({ line }) => line);
+}

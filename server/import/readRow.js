@@ -1,0 +1,81 @@
+import { ValidationError } from 'yup';
+import { addressSchema, jobSchema } from '../../domain/schemas/job.js';
+import { remembered } from '../remembered.js';
+import { t } from '../wording.js';
+import {
+  Unreadable,
+  readDate,
+  readDegrees,
+  readEmails,
+  readJobNumber,
+  readPostalCode,
+  readStatus,
+  readText,
+} from './cells.js';
+import { quote } from './problems.js';
+
+const clientFields = jobSchema.fields.client.fields;
+const contactFields = clientFields.contacts.innerType.fields;
+
+function underRule(schema, value) {
+  try {
+    return schema.validateSync(value, { disableStackTrace: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const rule = t(error.message);
+    return new Unreadable(`is refused: ${rule[0].toLowerCase()}${rule.slice(1)}`);
+  }
+}
+
+const LINE_BREAKS_KEPT = ['description', 'instructions'];
+
+const SPELLINGS = {
+  number: readJobNumber,
+  dueDate: readDate,
+  status: readStatus,
+  contactEmail: readEmails,
+  postalCode: readPostalCode,
+  lat: readDegrees,
+  lng: readDegrees,
+};
+
+// A file is held to the API's rules, a cell at a time, so that each fault has a row and a column.
+const RULES = {
+  ...jobSchema.fields,
+  ...addressSchema.fields,
+  clientName: clientFields.name,
+  contactName: contactFields.name,
+  contactEmail: clientFields.contacts.of(contactFields.email),
+  contactPhone: contactFields.phone,
+  assignee: contactFields.name,
+};
+
+// Most columns repeat a few values, and a date or a rule is slow to work out.
+const cellReader = (field) =>
+  remembered((cell) => {
+    const text = readText(cell, { keepLines: LINE_BREAKS_KEPT.includes(field) });
+    if (text instanceof Unreadable) return text;
+    const value = SPELLINGS[field]?.(text) ?? text;
+    return value instanceof Unreadable ? value : underRule(RULES[field], value);
+  }, 1000);
+
+/**
+ * Makes the reader for a file with these headings. It gives a row's `fields`, without the blank
+ * cells, and a sentence for each cell that it could not read, whose field is then null.
+ */
+export function rowReader(headings) {
+  const readers = Object.keys(headings).map((field) => [field, cellReader(field)]);
+  return (values) => {
+    const fields = {};
+    const faults = [];
+    for (const [field, read] of readers) {
+      if (values[field] === '') continue;
+      fields[field] = read(values[field]);
+      if (fields[field] instanceof Unreadable) {
+        faults.push(`${headings[field]} ${quote(values[field])} ${fields[field].cause}.`);
+        fields[field] = null;
+      }
+    }
+    return { fields, faults };
+  };
+}
