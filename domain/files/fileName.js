@@ -1,7 +1,7 @@
 // Path separators, what Windows and FAT cards refuse, and invisible marks that can disguise
 // an extension.
-// eslint-disable-next-line no-control-regex
 const UNSAFE =
+  // eslint-disable-next-line no-control-regex
   /[/\\:*?"<>|\u0000-\u001f\u007f-\u009f\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const EXTENSION = /\.[a-z0-9]{1,8}$/i;
 

@@ -1,5 +1,39 @@
-import { Screen } from '../../components/molecules/Screen';
+import { useState } from 'react';
+import { useAffidavitAnswers } from '../../hooks/useAffidavitAnswers.js';
+import { useJob } from '../../hooks/useJob.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useSigningObstacle } from '../../hooks/useSigningObstacle.js';
+import { affidavitRefusal } from '../../../../domain/affidavit/rules.js';
+import { AffidavitForm } from './AffidavitForm';
+import { AffidavitPreview } from './AffidavitPreview';
+import { SigningObstacle } from './SigningObstacle';
 
-export function AffidavitScreen({ navigation }) {
-  return <Screen title="Affidavit" onBack={navigation.goBack} />;
+function Affidavit({ job, navigation }) {
+  const { user } = useSession();
+  const { answers, setAnswers } = useAffidavitAnswers(job, user);
+  const [editing, setEditing] = useState(false);
+
+  function preview(changed) {
+    setAnswers(changed);
+    setEditing(false);
+  }
+
+  // The job may have changed since its attempts were ticked.
+  return editing || affidavitRefusal(job, user.id, answers.attemptIds) ? (
+    <AffidavitForm job={job} user={user} answers={answers} onSubmit={preview} />
+  ) : (
+    <AffidavitPreview
+      job={job}
+      answers={answers}
+      navigation={navigation}
+      onEdit={() => setEditing(true)}
+    />
+  );
+}
+
+export function AffidavitScreen({ navigation, route }) {
+  const job = useJob(route.params.jobId);
+  const obstacle = useSigningObstacle(job);
+  if (obstacle) return <SigningObstacle obstacle={obstacle} navigation={navigation} />;
+  return <Affidavit job={job} navigation={navigation} />;
 }

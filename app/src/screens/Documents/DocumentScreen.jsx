@@ -1,5 +1,44 @@
+import { Button } from '../../components/atoms/Button';
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { OfflineBanner } from '../../components/molecules/OfflineBanner';
 import { Screen } from '../../components/molecules/Screen';
+import { t } from '../../core/i18n.js';
+import { useDocument } from '../../hooks/useDocument.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { DocumentProblem } from './DocumentProblem';
+import { ImageView } from './ImageView';
+import { PdfView } from './PdfView';
+import { viewerFor } from './viewerFor.js';
 
-export function DocumentScreen({ navigation }) {
-  return <Screen title="Document" onBack={navigation.goBack} />;
+function Content({ attachment, uri, problem, retry }) {
+  if (problem) return <DocumentProblem name={problem} onRetry={retry} />;
+  if (!uri) return <EmptyState busy title={t('documents.opening')} />;
+  const viewer = viewerFor(attachment.mimeType);
+  if (viewer === 'pdf') return <PdfView uri={uri} label={attachment.fileName} />;
+  if (viewer === 'image') return <ImageView uri={uri} label={attachment.fileName} />;
+  return <DocumentProblem name="unsupported" />;
+}
+
+export function DocumentScreen({ navigation, route: { params } }) {
+  const { save, saving, ...document } = useDocument(params.jobId, params.attachmentId);
+  const canSave = Boolean(document.uri) || document.problem === 'storage';
+  return (
+    <Screen
+      title={document.attachment?.fileName ?? t('documents.title')}
+      onBack={navigation.goBack}
+      banner={<OfflineBanner status={useSyncStatus()} />}
+      scroll={!document.uri}
+      buttons={
+        <Button
+          icon="download"
+          label={t('saveFile.action')}
+          disabled={!canSave}
+          busy={saving}
+          onPress={save}
+        />
+      }
+    >
+      <Content {...document} />
+    </Screen>
+  );
 }

@@ -1,5 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { isBlank } from '../../../../domain/signature/strokes.js';
+import { Button } from '../../components/atoms/Button';
+import { FieldError } from '../../components/atoms/FieldError';
+import { Text } from '../../components/atoms/Text';
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { Notice } from '../../components/molecules/Notice';
+import { OfflineBanner } from '../../components/molecules/OfflineBanner';
 import { Screen } from '../../components/molecules/Screen';
+import { describeError } from '../../core/format.js';
+import { t } from '../../core/i18n.js';
+import { space } from '../../core/theme.js';
+import { showToast } from '../../core/toast.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useLoadedOnline } from '../../hooks/useLoadedOnline.js';
+import { useSaveSignature } from '../../hooks/useSaveSignature.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { loadInk } from './loadInk';
+import { SignaturePad } from './SignaturePad';
+
+function PadPlaceholder({ error, retry }) {
+  if (!error) return <EmptyState busy title={t('documents.opening')} />;
+  return (
+    <EmptyState
+      icon="draw"
+      title={t('signature.padFailed')}
+      hint={t('signature.padFailedHint')}
+      action={{ label: t('action.retry'), onPress: retry }}
+    />
+  );
+}
 
 export function SignatureScreen({ navigation }) {
-  return <Screen title="Signature" onBack={navigation.goBack} />;
+  const { value: ink, ...loading } = useLoadedOnline(loadInk);
+  const [strokes, setStrokes] = useState([]);
+  const [refused, setRefused] = useState(null);
+  const blankError = refused === strokes && 'signature.blank';
+  const saveSignature = useSaveSignature();
+
+  const save = useAction(async () => {
+    if (isBlank(strokes)) return setRefused(strokes);
+    await saveSignature(ink.strokesToPng(strokes));
+    showToast(t('signature.saved'));
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t('signature.title')}
+      onBack={navigation.goBack}
+      banner={<OfflineBanner status={useSyncStatus()} />}
+      grouped
+      scroll={false}
+      contentStyle={styles.content}
+      buttons={[
+        <Button
+          key="clear"
+          mode="outlined"
+          label={t('signature.clear')}
+          disabled={!ink || save.busy}
+          onPress={() => setStrokes([])}
+        />,
+        <Button
+          key="save"
+          label={t('action.save')}
+          disabled={!ink}
+          busy={save.busy}
+          onPress={save.run}
+        />,
+      ]}
+    >
+      {ink ? (
+        <>
+          <Text maxFontSizeMultiplier={1.4}>{t('signature.hint')}</Text>
+          <SignaturePad invalid={Boolean(blankError)} onChange={setStrokes}>
+            <ink.InkCanvas strokes={strokes} />
+          </SignaturePad>
+          <FieldError error={blankError} />
+          {save.error ? (
+            <Notice
+              tone="error"
+              text={t('signature.failed', { reason: describeError(save.error) })}
+            />
+          ) : (
+            <Text variant="detail" color="secondary" maxFontSizeMultiplier={1.4}>
+              {t('signature.laterOnly')}
+            </Text>
+          )}
+        </>
+      ) : (
+        <PadPlaceholder {...loading} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ content: { gap: space.sm, padding: space.md } });

@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+import { affidavitFacts } from '../../../domain/affidavit/facts.js';
+import { clock } from '../services/device/clock.js';
+import { newId } from '../services/device/ids.js';
+import { draftAffidavit } from '../services/documents/affidavitDraft.js';
+import { currentAccount } from '../store/runtime.js';
+import { useLoadedOnline } from './useLoadedOnline.js';
+import { useSession } from './useSession.js';
+import { useToday } from './useToday.js';
+
+const buildPdf = async (content) =>
+  (await import('../services/pdf/bundledAffidavitPdf.js')).buildPdf(content);
+
+/** The `facts` that an affidavit would state, and its `draft` once the PDF is made. */
+export function useAffidavitDraft(job, answers) {
+  const { user, company } = useSession();
+  const facts = affidavitFacts({ job, user, company, answers, day: useToday() });
+  // Compared as text, so that a sync that changes nothing on the paper keeps the draft and its ids.
+  const content = JSON.stringify({ jobId: job.id, signatureId: user.signatureId, facts });
+  const {
+    value: draft,
+    error,
+    retry,
+  } = useLoadedOnline(
+    useCallback(
+      () => draftAffidavit(currentAccount(), JSON.parse(content), { buildPdf, newId, clock }),
+      [content],
+    ),
+  );
+  return { facts, draft, error, retry };
+}

@@ -1,0 +1,26 @@
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { t } from '../../core/i18n.js';
+
+const LOOKS = {
+  gone: { icon: 'file-remove-outline' },
+  offline: { icon: 'wifi-off', retries: true },
+  broken: { icon: 'file-alert-outline', retries: true },
+  storage: { icon: 'harddisk-remove', retries: true },
+  failed: { icon: 'alert-circle-outline', retries: true },
+  unsupported: { icon: 'file-question-outline' },
+  unreadable: { icon: 'file-alert-outline' },
+  locked: { icon: 'file-lock-outline' },
+};
+
+/** Why a document is not shown, and what to do about it. */
+export function DocumentProblem({ name, onRetry }) {
+  const { icon, retries } = LOOKS[name];
+  return (
+    <EmptyState
+      icon={icon}
+      title={t(`documents.problem.${name}.title`)}
+      hint={t(`documents.problem.${name}.hint`)}
+      action={retries && { label: t('action.retry'), onPress: onRetry }}
+    />
+  );
+}

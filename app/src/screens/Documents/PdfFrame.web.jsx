@@ -1,0 +1,44 @@
+import { Asset } from 'expo-asset';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import viewerPage from '../../../generated/pdfViewer.html';
+
+// A frame reports no failure to load, so the page is fetched first. That also caches it.
+export async function locatePage() {
+  const { uri } = Asset.fromModule(viewerPage);
+  await (await fetch(uri)).arrayBuffer();
+  return uri;
+}
+
+export async function readBase64(uri) {
+  const blob = await (await fetch(uri)).blob();
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result.slice(reader.result.indexOf(',') + 1));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+export function PdfFrame({ ref, pageUri, label, onMessage }) {
+  const frame = useRef(null);
+  useImperativeHandle(
+    ref,
+    () => ({ post: (text) => frame.current?.contentWindow.postMessage(text, '*') }),
+    [],
+  );
+  useLayoutEffect(() => {
+    const receive = ({ source, data }) => source === frame.current.contentWindow && onMessage(data);
+    window.addEventListener('message', receive);
+    return () => window.removeEventListener('message', receive);
+  }, [onMessage]);
+
+  return (
+    <iframe
+      ref={frame}
+      src={pageUri}
+      title={label}
+      sandbox="allow-scripts"
+      style={{ flex: 1, border: 0 }}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../core/i18n.js';
+import { colors, radius, space } from '../../core/theme.js';
+
+const pointOf = ({ nativeEvent }) => [nativeEvent.locationX, nativeEvent.locationY];
+
+/** Turns touches into strokes, which `children` draw. `onChange` takes an updater of the strokes. */
+export function SignaturePad({ invalid, onChange, children }) {
+  function begin(event) {
+    const point = pointOf(event);
+    onChange((strokes) => [...strokes, [point]]);
+  }
+
+  function extend(event) {
+    const point = pointOf(event);
+    onChange((strokes) => [
+      ...strokes.slice(0, -1),
+      [...(strokes[strokes.length - 1] ?? []), point],
+    ]);
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('signature.pad')}
+      style={[styles.pad, invalid && styles.invalid]}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={begin}
+      onResponderMove={extend}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
+        <View style={styles.line} />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: {
+    height: 220,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.md,
+    backgroundColor: colors.page,
+    touchAction: 'none',
+    userSelect: 'none',
+  },
+  invalid: { borderColor: colors.error },
+  // A touch is measured from the view under it, which has to be the pad itself.
+  untouchable: { pointerEvents: 'none' },
+  line: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: '25%',
+    height: 1,
+    backgroundColor: colors.outline,
+  },
+});

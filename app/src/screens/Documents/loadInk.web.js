@@ -1,0 +1,11 @@
+import canvasKit from '../../../generated/canvasKit.json';
+
+// Skia reads its engine as it is imported, and never tries again after a failed download of its own.
+export async function loadInk() {
+  const [{ LoadSkiaWeb }, wasmBinary] = await Promise.all([
+    import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb'),
+    fetch(canvasKit.url).then((response) => response.arrayBuffer()),
+  ]);
+  await LoadSkiaWeb({ wasmBinary });
+  return import('./skiaInk');
+}

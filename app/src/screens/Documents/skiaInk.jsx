@@ -1,0 +1,50 @@
+import { Canvas, PaintStyle, Path, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+import { memo } from 'react';
+import { fitToImage, SIGNATURE_IMAGE, svgPathOf } from '../../../../domain/signature/strokes.js';
+import { layout } from '../../styles/layout.js';
+
+const INK = '#000000';
+
+const Stroke = memo(function Stroke({ points }) {
+  return (
+    <Path
+      path={svgPathOf(points)}
+      color={INK}
+      style="stroke"
+      strokeWidth={2.5}
+      strokeCap="round"
+      strokeJoin="round"
+    />
+  );
+});
+
+export function InkCanvas({ strokes }) {
+  return (
+    <Canvas style={layout.fill}>
+      {strokes.map((points, index) => (
+        <Stroke key={index} points={points} />
+      ))}
+    </Canvas>
+  );
+}
+
+/** Redraws the strokes on a surface of fixed size: a snapshot would differ from phone to phone. */
+export function strokesToPng(strokes) {
+  const surface = Skia.Surface.Make(SIGNATURE_IMAGE.width, SIGNATURE_IMAGE.height);
+  if (!surface) throw new Error('Skia could not make a surface');
+  const pen = Skia.Paint();
+  pen.setColor(Skia.Color(INK));
+  pen.setStyle(PaintStyle.Stroke);
+  pen.setStrokeWidth(SIGNATURE_IMAGE.inkWidth);
+  pen.setStrokeCap(StrokeCap.Round);
+  pen.setStrokeJoin(StrokeJoin.Round);
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color('transparent'));
+  for (const stroke of fitToImage(strokes)) {
+    canvas.drawPath(Skia.Path.MakeFromSVGString(svgPathOf(stroke)), pen);
+  }
+  surface.flush();
+  const png = surface.makeImageSnapshot().encodeToBytes();
+  surface.dispose();
+  return png;
+}
