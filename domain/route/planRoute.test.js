@@ -16,8 +16,7 @@ import {
 const TODAY = '2027-01-06';
 
 const east = (metres) => jobAt(offset(0, metres));
-const pick = (jobs, day = TODAY) =>
-  jobs.map(({ id }) => id).reduce(addStop, currentRoute, emptyRoute(day));
+const pick = (jobs, day = TODAY) => jobs.map(({ id }) => id).reduce(addStop, emptyRoute(day));
 const finder = (jobs) => (id) => jobs.find((job) => job.id === id);
 const plan = (route, jobs, here) =>
   planRoute(currentRoute(route, TODAY, finder(jobs)), finder(jobs), here);

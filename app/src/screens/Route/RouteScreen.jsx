@@ -1,5 +1,79 @@
+import { useWindowDimensions } from 'react-native';
+import { LIMITS } from '../../../../domain/limits.js';
+import { Button } from '../../components/atoms/Button';
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { OfflineBanner } from '../../components/molecules/OfflineBanner';
 import { Screen } from '../../components/molecules/Screen';
+import { SortableList } from '../../components/organisms/SortableList/SortableList';
+import { t } from '../../core/i18n.js';
+import { useNavigateTo } from '../../hooks/useNavigateTo.js';
+import { useRoutePlan } from '../../hooks/useRoutePlan.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { RouteSummary } from './RouteSummary';
+import { stopHeight, StopRow } from './StopRow';
+import { UnroutableJobs } from './UnroutableJobs';
+
+function Stops({ plan, onOpen }) {
+  const { fontScale } = useWindowDimensions();
+  if (!plan.ready) return <EmptyState busy title={t('route.loading')} />;
+  if (plan.stops.length + plan.unroutable.length === 0) {
+    const hint = t('route.emptyHint', { limit: LIMITS.routeStops });
+    return <EmptyState icon="map-marker-path" title={t('route.empty')} hint={hint} />;
+  }
+
+  const rows = plan.stops.map((stop, index) => ({
+    key: stop.job.id,
+    label: t('route.reorder', { name: stop.job.recipientName }),
+    content: (
+      <StopRow
+        stop={stop}
+        position={index + 1}
+        isNext={stop === plan.next}
+        onPress={() => onOpen(stop.job.id)}
+      />
+    ),
+  }));
+  return (
+    <SortableList
+      label={t('route.list')}
+      rows={rows}
+      rowHeight={stopHeight(fontScale)}
+      header={<RouteSummary plan={plan} />}
+      footer={<UnroutableJobs jobs={plan.unroutable} onOpen={onOpen} />}
+      onMove={plan.move}
+    />
+  );
+}
 
 export function RouteScreen({ navigation }) {
-  return <Screen title="Route" onMenu={navigation.openDrawer} />;
+  const plan = useRoutePlan();
+  const navigateTo = useNavigateTo();
+  const { next } = plan;
+
+  return (
+    <Screen
+      title={t('route.title')}
+      scroll={false}
+      onMenu={navigation.openDrawer}
+      banner={<OfflineBanner status={useSyncStatus()} />}
+      buttons={[
+        <Button
+          key="pick"
+          mode={next ? 'outlined' : 'filled'}
+          label={t('route.pick')}
+          onPress={() => navigation.navigate('PickStops')}
+        />,
+        next && (
+          <Button
+            key="go"
+            icon="navigation-variant"
+            label={t('route.openInMaps')}
+            onPress={() => navigateTo(next.address)}
+          />
+        ),
+      ]}
+    >
+      <Stops plan={plan} onOpen={(jobId) => navigation.navigate('JobDetail', { jobId })} />
+    </Screen>
+  );
 }
