@@ -1,3 +1,4 @@
+import { isDay } from '../dates.js';
 import { day, freeText, record } from '../schemas/fields.js';
 import { dueRange, MOST_ATTEMPTS } from './filters.js';
 
@@ -7,18 +8,23 @@ const attempts = () => freeText().matches(ATTEMPTS_PATTERN, 'filters.error.attem
 
 const optionalDay = () => day().transform((value) => value || undefined);
 
-// A half-typed or empty bound is not a reversed range.
-const notBelow = (other, message, order) => ({
+// An empty or faulty bound has its own meaning, and is no reversed range.
+const notBelow = (other, message, isBound, order) => ({
   name: 'order',
   message,
-  test: (value, { parent }) => !value || !parent[other] || !(order(value) < order(parent[other])),
+  test: (value, { parent }) =>
+    !isBound(value) || !isBound(parent[other]) || order(value) >= order(parent[other]),
 });
+
+const isAttemptCount = (text) => text !== '' && ATTEMPTS_PATTERN.test(text);
 
 export const filterFormSchema = record({
   minAttempts: attempts(),
-  maxAttempts: attempts().test(notBelow('minAttempts', 'filters.error.attemptsReversed', Number)),
+  maxAttempts: attempts().test(
+    notBelow('minAttempts', 'filters.error.attemptsReversed', isAttemptCount, Number),
+  ),
   dueFrom: optionalDay(),
-  dueTo: optionalDay().test(notBelow('dueFrom', 'filters.error.dueReversed', String)),
+  dueTo: optionalDay().test(notBelow('dueFrom', 'filters.error.dueReversed', isDay, String)),
   postalCode: freeText(),
   number: freeText(),
 });

@@ -1,10 +1,10 @@
 import { isOpen } from '../jobs/status.js';
 import { rememberLast } from '../rememberLast.js';
-import { fold, foldedWords } from '../search/fold.js';
+import { foldedWords } from '../search/fold.js';
 import { asWordStarts, foldName, hasWords } from '../search/words.js';
 import { activeFilters, dueRange, MOST_ATTEMPTS, UNASSIGNED } from './filters.js';
 
-const compact = (text) => fold(text).split(' ').join('');
+const compact = (text) => foldName(text).split(' ').join('');
 
 function postalCodeTest(postalCode) {
   const prefix = compact(postalCode);

@@ -11,19 +11,22 @@ export function compareByDue(a, b) {
   return days || compareText(a.number, b.number);
 }
 
-/** Sorts `{ job }` items as `compareByDue` would. Grouping by day first saves most comparisons. */
-export function sortByDue(items) {
+const compareByNumber = (a, b) => (a.number < b.number ? -1 : 1);
+
+/** Sorts as `compareByDue` would. Grouping by day first saves most of the comparisons. */
+export function sortByDue(jobs) {
   const openDays = new Map();
   const closedDays = new Map();
-  for (const item of items) {
-    const days = isOpen(item.job.status) ? openDays : closedDays;
-    const day = days.get(item.job.dueDate);
-    if (day) day.push(item);
-    else days.set(item.job.dueDate, [item]);
+  for (let at = 0; at < jobs.length; at += 1) {
+    const job = jobs[at];
+    const days = isOpen(job.status) ? openDays : closedDays;
+    const day = days.get(job.dueDate);
+    if (day) day.push(job);
+    else days.set(job.dueDate, [job]);
   }
-  return [...openDays.values(), ...closedDays.values()]
-    .sort((a, b) => compareByDue(a[0].job, b[0].job))
-    .flatMap((day) => day.sort((a, b) => (a.job.number < b.job.number ? -1 : 1)));
+  const days = [...openDays.values(), ...closedDays.values()];
+  days.sort((a, b) => compareByDue(a[0], b[0]));
+  return [].concat(...days.map((day) => day.sort(compareByNumber)));
 }
 
 /** The job's located address that is nearest to `here`, as `{ address, metres }`, or null. */

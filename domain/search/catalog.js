@@ -1,29 +1,44 @@
 import { compareByDue, sortByDue } from '../jobs/order.js';
 import { firstIndexPast } from '../jobs/sections.js';
-import { fold } from './fold.js';
-import { foldName } from './words.js';
+import { JOB_STATUSES } from '../jobs/status.js';
+import { foldAll, foldRepetitive } from './fold.js';
+import { asNameLine } from './words.js';
 
 // Past this many changed jobs, sorting everything again beats moving them one by one.
 const MOST_TO_PATCH = 200;
 
+// Jobs are large and scattered in memory, so each is visited once, for all that is needed of it.
 function toEntries(jobs) {
-  const clients = new Map();
-  return jobs.map((job) => {
-    const clientName = job.client?.name ?? '';
-    if (!clients.has(clientName)) clients.set(clientName, foldName(clientName));
-    return {
-      job,
-      status: job.status,
-      text: fold(`${job.recipientName}\n${job.number}\n${job.description}`),
-      streets: foldName(job.addresses.map((address) => address.line1).join('\n ')),
-      client: clients.get(clientName),
-    };
+  const titles = [];
+  const streets = [];
+  const descriptions = [];
+  const entries = jobs.map((job, at) => {
+    const { addresses, status, dueDate, number } = job;
+    titles[at] = job.recipientName + '\n' + number + '\n';
+    descriptions[at] = job.description;
+    streets[at] = '';
+    for (let nth = 0; nth < addresses.length; nth += 1) {
+      streets[at] += asNameLine(addresses[nth].line1) + '\n';
+    }
+    const statusIndex = JOB_STATUSES.indexOf(status);
+    const client = job.client?.name ?? '';
+    return { job, status, statusIndex, dueDate, number, client, text: '', streets: '' };
   });
+
+  const foldedTitles = foldAll(titles);
+  const foldedDescriptions = foldRepetitive(descriptions);
+  const foldedStreets = foldAll(streets);
+  for (let at = 0; at < entries.length; at += 1) {
+    entries[at].text = foldedTitles[at] + foldedDescriptions[at];
+    entries[at].streets = foldedStreets[at];
+  }
+  return entries;
 }
 
 /** The jobs, by identity, that only one of two lists has. Most keep their place, which is cheap. */
 function difference(before, after) {
   const left = new Set();
+  if (before.length === 0) return { came: after, left };
   const moved = [];
   for (let at = 0, end = Math.max(before.length, after.length); at < end; at += 1) {
     if (before[at] === after[at]) continue;
@@ -35,7 +50,7 @@ function difference(before, after) {
 
 function insertInOrder(entries, added) {
   for (const entry of added) {
-    const at = firstIndexPast(entries, 0, ({ job }) => compareByDue(job, entry.job) > 0);
+    const at = firstIndexPast(entries, 0, (other) => compareByDue(other, entry) > 0);
     entries.splice(at, 0, entry);
   }
   return entries;

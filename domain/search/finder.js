@@ -11,28 +11,35 @@ import { createNarrower } from './words.js';
 
 const MOST_CLOSE_MATCHES = 20;
 
+const holding = (word) => (entry) => entry.text.includes(word);
+
 /** Counts every status, since a chip says what tapping it would add, and keeps the chosen ones. */
-function tally(entries, statuses) {
-  const statusCounts = Object.fromEntries(JOB_STATUSES.map((status) => [status, 0]));
-  const chosen = Object.fromEntries(
-    JOB_STATUSES.map((status) => [status, statuses.length === 0 || statuses.includes(status)]),
-  );
+function tally(entries, chosen) {
+  const counts = JOB_STATUSES.map(() => 0);
   const jobs = [];
+  let kept = 0;
   for (let at = 0, end = entries.length; at < end; at += 1) {
-    const { job, status } = entries[at];
-    statusCounts[status] += 1;
-    if (chosen[status]) jobs.push(job);
+    const { job, statusIndex } = entries[at];
+    counts[statusIndex] += 1;
+    if (chosen[statusIndex]) jobs[kept++] = job;
   }
-  return { jobs, statusCounts };
+  return {
+    jobs,
+    statusCounts: Object.fromEntries(JOB_STATUSES.map((status, index) => [status, counts[index]])),
+  };
 }
 
 function prepare(entries, filters, today) {
   const { statuses } = filters;
+  const chosen = JOB_STATUSES.map((status) => statuses.length === 0 || statuses.includes(status));
   const passed = applyFilters(entries, filters, today);
-  const listed = statuses.length
-    ? passed.filter(({ status }) => statuses.includes(status))
-    : passed;
-  return { listed, search: createNarrower(passed, 'text'), suggest: createSuggester(listed) };
+  const listed = passed.filter((entry) => chosen[entry.statusIndex]);
+  return {
+    chosen,
+    listed,
+    search: createNarrower(passed, holding),
+    suggest: createSuggester(listed),
+  };
 }
 
 /**
@@ -44,10 +51,14 @@ export function createFinder() {
   const prepared = rememberLast(prepare);
 
   return (entries, { text, filters, today, nearestTo = null }) => {
-    const { listed, search, suggest } = prepared(ordered(entries, nearestTo), filters, today);
+    const { chosen, listed, search, suggest } = prepared(
+      ordered(entries, nearestTo),
+      filters,
+      today,
+    );
     const words = foldedWords(text);
     const matches = search(words);
-    const { jobs, statusCounts } = tally(matches, filters.statuses);
+    const { jobs, statusCounts } = tally(matches, chosen);
     const close = matches.length === 0 ? closeMatches(listed, words, MOST_CLOSE_MATCHES) : [];
     return {
       words,

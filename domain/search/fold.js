@@ -25,6 +25,8 @@ const IGNORED =
   /[^ -\uffff]|[!-/:-@[-`{-¿×÷\u02b0-\u036f\u2000-\u206f\u2212\u3001-\u3003]|[\ufe00-\ufe0f]/g;
 
 const AROUND_UNUSUAL = /([^a-z0-9 \n])/;
+const COMMON_PUNCTUATION = ['-', ',', '.'];
+const BETWEEN_TEXTS = '\n0 \n1';
 
 const foldedCharacters = new Map();
 
@@ -44,6 +46,28 @@ export function fold(text) {
   const parts = text.toLowerCase().split(AROUND_UNUSUAL);
   for (let at = 1; at < parts.length; at += 2) parts[at] = foldCharacter(parts[at]);
   return parts.join('');
+}
+
+/** Folds many texts in a few long passes, which Hermes does far faster than many short ones. */
+export function foldAll(texts) {
+  const joined = COMMON_PUNCTUATION.reduce(
+    (text, mark) => text.split(mark).join(''),
+    texts.join(BETWEEN_TEXTS),
+  );
+  const folded = fold(joined).split(BETWEEN_TEXTS);
+  // One of the texts held the separator itself.
+  return folded.length === texts.length ? folded : texts.map(fold);
+}
+
+/** As `foldAll`, for texts that are mostly stock wording: each distinct one is folded once. */
+export function foldRepetitive(texts) {
+  const places = new Map();
+  const placeOfEach = texts.map((text) => {
+    if (!places.has(text)) places.set(text, places.size);
+    return places.get(text);
+  });
+  const folded = foldAll([...places.keys()]);
+  return placeOfEach.map((place) => folded[place]);
 }
 
 export const foldedWords = (text) => [...new Set(fold(text).split(/[ \n]/).filter(Boolean))];

@@ -1,30 +1,45 @@
-import { asWordStarts, createNarrower, hasWords } from './words.js';
+import { asWordStarts, createNarrower, foldName, hasWords } from './words.js';
 
 const FEWEST_LETTERS = 3;
 
-const onOneLine = (lines, starts) => lines.split('\n').some((line) => hasWords(line, starts));
+function streetCounter(entries) {
+  const narrow = createNarrower(entries, (start) => (entry) => entry.streets.includes(start));
+  return (starts) => {
+    const matches = narrow(starts);
+    if (starts.length === 1) return matches.length;
+    const atOneAddress = ({ streets }) =>
+      streets.split('\n').some((line) => hasWords(line, starts));
+    return matches.filter(atOneAddress).length;
+  };
+}
+
+function clientCounter(entries) {
+  const clients = new Map();
+  for (let at = 0; at < entries.length; at += 1) {
+    const name = entries[at].client;
+    const client = clients.get(name);
+    if (client) client.count += 1;
+    else clients.set(name, { folded: foldName(name), count: 1 });
+  }
+  return (starts) =>
+    [...clients.values()].reduce(
+      (sum, { folded, count }) => (hasWords(folded, starts) ? sum + count : sum),
+      0,
+    );
+}
 
 /**
  * Gives `(words, filters) => [{ filter, count }]`: the street and client filters that the words
- * would make, with the number of jobs that each would list.
+ * would make, with the number of the entries that each would list.
  */
 export function createSuggester(entries) {
-  const byStreet = createNarrower(entries, 'streets');
-  const byClient = createNarrower(entries, 'client');
-  const matchers = {
-    street: (starts) =>
-      starts.length === 1
-        ? byStreet(starts)
-        : byStreet(starts).filter(({ streets }) => onOneLine(streets, starts)),
-    client: byClient,
-  };
-
+  const counters = { street: streetCounter(entries), client: clientCounter(entries) };
   return (words, filters) => {
     if (words.join('').length < FEWEST_LETTERS) return [];
     const starts = asWordStarts(words);
-    return Object.keys(matchers)
+    return Object.keys(counters)
       .filter((filter) => !filters[filter])
-      .map((filter) => ({ filter, count: matchers[filter](starts).length }))
+      .map((filter) => ({ filter, count: counters[filter](starts) }))
       .filter(({ count }) => count > 0);
   };
 }

@@ -13,32 +13,25 @@ export function hasWords(folded, words) {
 
 export const asWordStarts = (words) => words.map((word) => ` ${word}`);
 
-export const foldName = (name) => ` ${fold(name)}`;
+export const asNameLine = (name) => ' ' + (name.includes('\n') ? name.split('\n').join(' ') : name);
+
+export const foldName = (name) => fold(asNameLine(name));
 
 /**
- * Gives `(words) => items` whose folded `field` holds the words. Typing on can only lose matches,
- * so each keystroke looks through the results of the one before.
+ * Gives `(words) => items` that pass `holding(word)` for every word. Typing on can only lose
+ * matches, so each keystroke looks through the results of the one before.
  */
-export function createNarrower(items, field) {
+export function createNarrower(items, holding) {
   let lastWords = [];
   let lastMatches = items;
   return (words) => {
     const narrows = lastWords.every((old) => words.some((word) => word.includes(old)));
-    let matches = narrows ? lastMatches : items;
-    for (const word of words) {
-      if (narrows && lastWords.includes(word)) continue;
-      matches = withWord(matches, field, word);
-    }
+    const untried = narrows ? words.filter((word) => !lastWords.includes(word)) : words;
+    lastMatches = untried.reduce(
+      (matches, word) => matches.filter(holding(word)),
+      narrows ? lastMatches : items,
+    );
     lastWords = words;
-    lastMatches = matches;
-    return matches;
+    return lastMatches;
   };
-}
-
-function withWord(items, field, word) {
-  const matches = [];
-  for (let at = 0, end = items.length; at < end; at += 1) {
-    if (items[at][field].includes(word)) matches.push(items[at]);
-  }
-  return matches;
 }

@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { NO_FILTERS } from '../filters/filters.js';
+import { createCatalog } from './catalog.js';
+import { createFinder } from './finder.js';
+import { fold, foldAll, foldedWords } from './fold.js';
+import { descriptionSnippet, highlight } from './highlight.js';
+import { openingResult, toOpening } from './opening.js';
+
+const today = '2027-01-06';
+
+const job = (recipientName, number, more) => ({
+  recipientName,
+  number,
+  description: 'Summons',
+  status: 'pending',
+  dueDate: today,
+  addresses: [{ line1: '1 Main St' }],
+  attempts: [],
+  ...more,
+});
+
+const JOBS = [
+  job('María Núñez', '2027-0142', { description: 'Summons and complaint, auto negligence' }),
+  job("Dennis O'Connor", 'A', { addresses: [{ line1: '2650 Folsom St' }] }),
+  job('Erin O’Connor', 'B', { client: { name: 'Okafor Law Group' } }),
+  job('Łukasz Sørensen', 'C', { instructions: 'Beware of the dog' }),
+  job('Đặng Strauß', 'D'),
+  job('Ana De León', 'E', { status: 'served' }),
+  job('王小明', 'F'),
+];
+
+const find = (text, filters = NO_FILTERS, jobs = JOBS) =>
+  createFinder()(createCatalog()(jobs), { text, filters, today });
+const names = (jobs) => jobs.map((one) => one.recipientName);
+
+const FINDS = {
+  nunez: ['María Núñez'],
+  'NÚÑEZ, maria': ['María Núñez'],
+  une: ['María Núñez'],
+  20270142: ['María Núñez'],
+  '2027–0142': ['María Núñez'],
+  'negligence 0142': ['María Núñez'],
+  oconnor: ["Dennis O'Connor", 'Erin O’Connor'],
+  'o‘connor\u00a0erin': ['Erin O’Connor'],
+  'lukasz sorensen': ['Łukasz Sørensen'],
+  'dang strauss': ['Đặng Strauß'],
+  小明: ['王小明'],
+  folsom: [],
+  okafor: [],
+  beware: [],
+  '🐕': [],
+};
+
+for (const [text, expected] of Object.entries(FINDS)) {
+  test(`"${text}" finds ${expected.join(' and ') || 'nothing'}`, () => {
+    assert.deepEqual(names(find(text).jobs), expected);
+  });
+}
+
+test('any text is safe to store and to type, and a job is found by its own name', () => {
+  const anyText = fc.string({ unit: fc.oneof(fc.string({ unit: 'binary' }), fc.string()) });
+  const property = fc.property(anyText, anyText, (name, text) => {
+    const jobs = [job(name, '1', { description: text })];
+    assert.equal(find(name, NO_FILTERS, jobs).count, 1);
+    assert.equal(find(text, NO_FILTERS, jobs).count, 1);
+    const pieces = highlight(name, foldedWords(`${name} ${text}`));
+    assert.equal(pieces.map((piece) => piece.text).join(''), name);
+  });
+  fc.assert(property, { seed: 3, numRuns: 300 });
+});
+
+test('folding many texts at once is not upset by one that holds the separator', () => {
+  const texts = ['Á', 'b\n0 \n1c', 'D-'];
+  assert.deepEqual(foldAll(texts), texts.map(fold));
+});
+
+test('a street or a client is suggested from the start of a word', () => {
+  assert.deepEqual(find('2650 fols').suggestions, [{ filter: 'street', count: 1 }]);
+  assert.deepEqual(find('law okafor').suggestions, [{ filter: 'client', count: 1 }]);
+  assert.deepEqual(find('olsom').suggestions, []);
+});
+
+test('a name with one typo is a close match, and no result', () => {
+  for (const text of ['nunex', 'munez', 'nuez', 'nunnez', 'nuenz', 'maria nunes', 'mraia 0142']) {
+    const result = find(text);
+    assert.deepEqual([result.count, names(result.closeMatches)], [0, ['María Núñez']], text);
+  }
+  assert.deepEqual(names(find('deleon').closeMatches), ['Ana De León']);
+});
+
+test('there is no close match for two typos, a short word, a description or a filtered job', () => {
+  for (const text of ['munex', 'marya nunex', 'nux', 'neglijence', 'nunez']) {
+    assert.deepEqual(find(text).closeMatches, [], text);
+  }
+  assert.deepEqual(find('nunex', { ...NO_FILTERS, statuses: ['served'] }).closeMatches, []);
+});
+
+test('highlights cover the original letters, with their accents and inner punctuation', () => {
+  const marked = (text, query) =>
+    highlight(text, foldedWords(query))
+      .map((piece) => (piece.matched ? `[${piece.text}]` : piece.text))
+      .join('');
+  assert.equal(marked('María Núñez', 'nez mari'), '[Marí]a Nú[ñez]');
+  assert.equal(marked('Dennis O’Connor', 'ocon'), 'Dennis [O’Con]nor');
+  assert.equal(marked('Strauß Weiß', 'weis'), 'Strauß [Weiß]');
+  assert.equal(marked('Jose\u0301 Rey', 'jose'), '[Jose\u0301] Rey');
+  assert.equal(marked('Banana', 'ana ban'), '[Banana]');
+});
+
+test('a snippet shows the description only where it explains the match', () => {
+  const description = `Notice to appear.\n${'Filler words here. '.repeat(20)}Unpaid rent for May.`;
+  const long = job('Lee Trent', '1', { description });
+  assert.equal(descriptionSnippet(long, ['lee', 'rent']), null);
+  assert.equal(descriptionSnippet(long, ['lee', 'may']), '…here. Unpaid rent for May.');
+  assert.match(descriptionSnippet(long, ['notice']), /^Notice to appear\. Filler.*…$/);
+});
+
+test('the opening snapshot is small, and good only for its own filters and day', () => {
+  const many = Array.from({ length: 500 }, (_, at) => job('Lee', `N${1000 + at}`));
+  const result = find('', NO_FILTERS, many);
+  const opening = JSON.parse(JSON.stringify(toOpening(result, NO_FILTERS, today)));
+
+  const shown = openingResult(opening, NO_FILTERS, today);
+  assert.deepEqual([shown.jobs.length, shown.count, shown.sections], [12, 500, result.sections]);
+  assert.equal(openingResult(opening, NO_FILTERS, '2027-01-07'), null);
+  assert.equal(openingResult(opening, { ...NO_FILTERS, postalCode: '9' }, today), null);
+  assert.equal(openingResult(null, NO_FILTERS, today), null);
+});

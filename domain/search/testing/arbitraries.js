@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import { addDays } from '../../dates.js';
+import { DUE_PRESETS, NO_FILTERS, UNASSIGNED } from '../../filters/filters.js';
+import { JOB_STATUSES } from '../../jobs/status.js';
+
+export const TODAY = '2027-01-06';
+
+// Few letters, so that queries often match; and every kind of character that folding changes.
+const letter = fc.constantFrom(...'aaNnñoOøśßłe01', 'e\u0301', ...`  -'’.,(\\\n\t`);
+const text = (maxLength) => fc.string({ unit: letter, maxLength });
+const day = fc.integer({ min: -3, max: 10 }).map((days) => addDays(TODAY, days));
+const serviceType = fc.constantFrom('Summons', 'Subpoena');
+
+const address = fc.record({
+  line1: text(8),
+  postalCode: fc.constantFrom('94110', '94110-1234', '94114', '10001', '02139', 'K1A 0B1', ''),
+  lat: fc.option(fc.integer({ min: 30, max: 33 })),
+  lng: fc.constant(-122),
+});
+
+export const job = fc.record({
+  number: text(4),
+  recipientName: text(10),
+  description: text(14),
+  serviceType,
+  status: fc.constantFrom(...JOB_STATUSES),
+  dueDate: day,
+  attemptCount: fc.constantFrom(0, 1, 2, 5, 99, 120),
+  assigneeId: fc.constantFrom('ann', 'bo', null),
+  client: fc.option(fc.record({ name: text(8) })),
+  addresses: fc.array(address, { minLength: 1, maxLength: 3 }),
+});
+
+/** Makes each number unique, as a company's are. */
+export const numbered = (jobs, first = 0) =>
+  jobs.map((one, at) => ({ ...one, id: first + at, number: `${one.number}-${first + at}` }));
+
+export const jobs = fc.array(job, { maxLength: 40, size: 'max' }).map((some) => numbered(some));
+
+const oneFilter = fc.oneof(
+  fc.record({ statuses: fc.subarray(JOB_STATUSES) }),
+  fc.record({ serviceType }),
+  fc.record({ postalCode: fc.constantFrom('9', '9411', '94110', '94110-9999', '0', 'k1a0') }),
+  fc.record({ street: text(2) }),
+  fc.record({ client: text(2) }),
+  fc.record({ number: text(2) }),
+  fc.record({ assigneeId: fc.constantFrom('ann', UNASSIGNED) }),
+  fc.record({ minAttempts: fc.constantFrom(0, 1, 2), maxAttempts: fc.constantFrom(2, 5, 99) }),
+  fc.record({ dueFrom: day }),
+  fc.record({ dueTo: day }),
+  fc.record({ duePreset: fc.constantFrom(...DUE_PRESETS) }),
+);
+
+export const filters = fc
+  .array(oneFilter, { maxLength: 3 })
+  .map((some) => Object.assign({}, NO_FILTERS, ...some));
+
+/** What a search field holds in turn, as someone types, rubs out and starts again. */
+export const typing = fc.array(text(5), { minLength: 1, maxLength: 3 }).map((queries) =>
+  queries.flatMap((query) => {
+    const typed = [...query].map((_, at) => query.slice(0, at + 1));
+    return [...typed, ...typed.slice(-2, -1)];
+  }),
+);
