@@ -46,9 +46,12 @@ export const regionKey = remembered((region) => {
   return (parsed?.city === 'Town' ? parsed.state : name).toLowerCase();
 });
 
+/** Also undoes what a spreadsheet does to a number: 22,572 and 560.0. */
 export const houseNumberKey = (number) =>
   number
     .toLowerCase()
+    .replace(/^(\d{1,3})[,. ](\d{3})$/, '$1$2')
+    .replace(/\.0+$/, '')
     .replace(/\s*½/, ' 1/2')
     .replace(/^(\d+)[\s-]*([a-z])$/, '$1$2')
     .replace(/\s+/g, ' ');

@@ -4,6 +4,7 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { addDays, isDay } from '../../domain/dates.js';
 import { JOB_STATUSES } from '../../domain/jobs/status.js';
+import { regionKey } from '../geocoding/addressWords.js';
 import { fiveDigitZip } from '../geocoding/zipCodes.js';
 
 /** Why a cell can't be read. Not an Error: a file may hold 100,000, and none needs a stack. */
@@ -81,6 +82,11 @@ export function readDegrees(cell) {
 export const readPostalCode = (cell) =>
   fiveDigitZip(cell) ??
   (/[a-df-z]/i.test(cell) ? cell : new Unreadable('is not a ZIP code of five or nine digits'));
+
+export function readRegion(cell) {
+  const code = regionKey(cell);
+  return code.length === 2 ? code.toUpperCase() : cell;
+}
 
 export const readJobNumber = (cell) =>
   /^\d([.,]\d+)?e\+\d+$/i.test(cell)

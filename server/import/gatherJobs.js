@@ -1,15 +1,26 @@
+import { hasCoordinates, metresBetween } from '../../domain/geo/distance.js';
 import { LIMITS } from '../../domain/limits.js';
+import { zipCentre } from '../geocoding/zipCodes.js';
 import { JOB_COLUMNS } from './jobColumns.js';
 import { quote } from './problems.js';
 import { rowReader } from './readRow.js';
 
 const REQUIRED_OF_A_JOB = ['recipientName', 'serviceType', 'dueDate'];
+const NEAR_ZIP_M = 100_000;
 const CONTACT_FIELDS = ['contactName', 'contactEmail', 'contactPhone'];
 
 function splitRow({ line1, line2, city, region, postalCode, lat, lng, ...job }) {
   // Office systems write 0, 0 for an address that they could not locate.
   const place = lat === 0 && lng === 0 ? {} : { lat, lng };
   return { job, address: { line1, line2, city, region, postalCode, ...place } };
+}
+
+/** Whether a pin that is off the American map would be in its ZIP code, but for a common slip. */
+function isMistyped({ lat, lng, postalCode }) {
+  if (!hasCoordinates({ lat, lng }) || (lat > 0 && lng < 0)) return false;
+  const centre = zipCentre(postalCode);
+  const isNear = (place) => centre && metresBetween(centre, place) < NEAR_ZIP_M;
+  return isNear({ lat, lng: -lng }) || isNear({ lat: lng, lng: lat });
 }
 
 function* addressFaults(address, nameOf) {
@@ -19,6 +30,9 @@ function* addressFaults(address, nameOf) {
   }
   if ((address.lat === undefined) !== (address.lng === undefined)) {
     yield `give both ${nameOf('lat')} and ${nameOf('lng')}, or neither.`;
+  }
+  if (isMistyped(address)) {
+    yield `${nameOf('lat')} and ${nameOf('lng')} are swapped, or the longitude lacks its minus sign.`;
   }
 }
 
@@ -70,6 +84,10 @@ export function gatherJobs({ rows, headings }, show) {
       return;
     }
     const { fields, faults } = read(values);
+    if (!fields.line1 && Object.keys(fields).length <= 2) {
+      report(row, ['it is not a job; if it is a note or a total, remove it.']);
+      return;
+    }
     const parts = splitRow(fields);
     report(row, [...faults, ...addressFaults(parts.address, nameOf)]);
     if (fields.number === undefined) report(row, [`${nameOf('number')} is empty.`]);

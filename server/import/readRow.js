@@ -9,6 +9,7 @@ import {
   readEmails,
   readJobNumber,
   readPostalCode,
+  readRegion,
   readStatus,
   readText,
 } from './cells.js';
@@ -29,11 +30,19 @@ function underRule(schema, value) {
 
 const LINE_BREAKS_KEPT = ['description', 'instructions'];
 
+// What exports and lookup formulas leave in a cell that has no value. A name may really be "Nan".
+const NO_VALUE = /^(#?n\/a|nan|null|none|-+)$/i;
+const MAY_SAY_NO_VALUE = ['line2', 'lat', 'lng', 'contactEmail', 'contactPhone'];
+
+const isBlank = (field, cell) =>
+  cell === '' || (MAY_SAY_NO_VALUE.includes(field) && NO_VALUE.test(cell));
+
 const SPELLINGS = {
   number: readJobNumber,
   dueDate: readDate,
   status: readStatus,
   contactEmail: readEmails,
+  region: readRegion,
   postalCode: readPostalCode,
   lat: readDegrees,
   lng: readDegrees,
@@ -69,7 +78,7 @@ export function rowReader(headings) {
     const fields = {};
     const faults = [];
     for (const [field, read] of readers) {
-      if (values[field] === '') continue;
+      if (isBlank(field, values[field])) continue;
       fields[field] = read(values[field]);
       if (fields[field] instanceof Unreadable) {
         faults.push(`${headings[field]} ${quote(values[field])} ${fields[field].cause}.`);
