@@ -84,7 +84,7 @@ for (const [fault, tries, cause] of [
   ['a refusal for good', 1, (smtp) => smtp.refusals.set(ADA, 550)],
   ['a server that stays down', 4, (smtp) => smtp.stop()],
 ]) {
-  test(`${fault} ends after ${tries} tries`, async (t) => {
+  test(`with ${fault}, try ${tries} is the last`, async (t) => {
     let time = Date.now();
     const { backend, smtp, deliver } = await startMailingBackend(t, { now: () => time });
     await cause(smtp);

@@ -8,6 +8,7 @@ export default {
     tooManyRecipients: 'At most 20 recipients',
     nothingToShare: 'Tick the summary or at least one attempt',
   },
+  discard: { question: 'Discard what you typed?', stay: 'Keep editing', leave: 'Discard' },
   delivery: { queued: 'Sending', sent: 'Sent', failed: 'Failed' },
   notices: {
     title: 'Client notices',

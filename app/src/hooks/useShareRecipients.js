@@ -21,14 +21,17 @@ function useOtherServers() {
 }
 
 /** Who can be ticked, as `{ id, people: [{ name, email }] }` groups. Nobody is listed twice. */
-export function useShareRecipients(job) {
+export function useShareRecipients(job, chosen) {
   const { user } = useSession();
   const candidates = {
     client: mailableContacts(job.client),
-    staff: useStaff().map(({ displayName, email }) => ({ name: displayName, email })),
+    staff: useStaff()
+      .filter(({ id }) => id !== user.id)
+      .map(({ displayName, email }) => ({ name: displayName, email })),
     others: useOtherServers().map((email) => ({ email })),
+    typed: chosen.map((email) => ({ email })),
   };
-  const listed = new Set([user.email]);
+  const listed = new Set();
   const isNew = ({ email }) => !listed.has(email) && listed.add(email);
   return Object.entries(candidates)
     .map(([id, people]) => ({ id, people: people.filter(isNew) }))

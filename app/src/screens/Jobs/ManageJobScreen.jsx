@@ -18,7 +18,7 @@ import { useSession } from '../../hooks/useSession.js';
 import { useStaff } from '../../hooks/useStaff.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { layout } from '../../styles/layout.js';
-import { JobGone } from './JobGone';
+import { MissingJobScreen } from './MissingJobScreen';
 
 function describeChange(patch, { assigneeName }) {
   if (patch.status) return t(`manage.${patch.status}.done`);
@@ -44,7 +44,7 @@ export function ManageJobScreen({ navigation, route }) {
     showToast(describeChange(patch, saved));
     if (navigation.isFocused()) navigation.goBack();
   });
-  if (!job) return <JobGone navigation={navigation} />;
+  if (!job) return <MissingJobScreen navigation={navigation} />;
 
   const assigneeId = patch?.assigneeId === undefined ? job.assigneeId : patch.assigneeId;
   const closings = ADMIN_STATUSES.filter((status) => status !== job.status);

@@ -2,25 +2,29 @@ import { useFormik } from 'formik';
 import { declineOfferSchema } from '../../../../domain/schemas/offer.js';
 import { Text } from '../../components/atoms/Text';
 import { TextField } from '../../components/atoms/TextField';
+import { DiscardDialog } from '../../components/molecules/DiscardDialog';
 import { Panel } from '../../components/molecules/Panel';
 import { t } from '../../core/i18n.js';
 import { showToast } from '../../core/toast.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useOffer } from '../../hooks/useOffer.js';
 import { AnswerScreen } from './AnswerScreen';
 
 export function DeclineOfferScreen({ navigation, route }) {
   const { offer, decline } = useOffer(route.params.offerId);
 
-  const answer = useAction(async (values) => {
-    await decline(values);
-    showToast(t('offers.declined'));
-    if (navigation.isFocused()) navigation.goBack();
-  });
   const form = useFormik({
     initialValues: { reason: '' },
     validationSchema: declineOfferSchema,
     onSubmit: (values) => answer.run(values),
+  });
+  const guard = useLeaveGuard(form.dirty && offer?.state === 'open');
+  const answer = useAction(async (values) => {
+    await decline(values);
+    showToast(t('offers.declined'));
+    guard.lift();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (
@@ -44,6 +48,7 @@ export function DeclineOfferScreen({ navigation, route }) {
           {t('offers.reasonHint', { email: offer?.fromEmail })}
         </Text>
       </Panel>
+      <DiscardDialog guard={guard} />
     </AnswerScreen>
   );
 }

@@ -11,9 +11,6 @@ import { toggled } from './toggled.js';
 
 export function RecipientsPanel({ groups, form }) {
   const { recipients, typedEmail } = form.values;
-  const listed = groups.flatMap(({ people }) => people.map(({ email }) => email));
-  const typed = recipients.filter((email) => !listed.includes(email)).map((email) => ({ email }));
-  const shown = typed.length > 0 ? [...groups, { id: 'typed', people: typed }] : groups;
 
   function addTyped() {
     const valid = recipientSchema.isValidSync(typedEmail);
@@ -25,7 +22,7 @@ export function RecipientsPanel({ groups, form }) {
 
   return (
     <Panel title={t('share.recipients')} icon="account-multiple">
-      {shown.map(({ id, people }) => (
+      {groups.map(({ id, people }) => (
         <RecipientGroup
           key={id}
           title={t(`share.group.${id}`)}

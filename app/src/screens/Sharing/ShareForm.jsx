@@ -2,8 +2,10 @@ import { useFormik } from 'formik';
 import { shareFormSchema } from '../../../../domain/schemas/share.js';
 import { Button } from '../../components/atoms/Button';
 import { ActionProblem } from '../../components/molecules/ActionProblem';
+import { DiscardDialog } from '../../components/molecules/DiscardDialog';
 import { Screen } from '../../components/molecules/Screen';
 import { t } from '../../core/i18n.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useShareRecipients } from '../../hooks/useShareRecipients.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { ContentsPanel } from './ContentsPanel';
@@ -19,7 +21,6 @@ const NOTHING_CHOSEN = {
 
 export function ShareForm({ job, send, ...toolbar }) {
   const { online } = useSyncStatus();
-  const groups = useShareRecipients(job);
   const form = useFormik({
     initialValues: NOTHING_CHOSEN,
     validationSchema: shareFormSchema,
@@ -28,6 +29,8 @@ export function ShareForm({ job, send, ...toolbar }) {
       return send.run({ ...contents, recipients: [...recipients, typedEmail].filter(Boolean) });
     },
   });
+  const groups = useShareRecipients(job, form.values.recipients);
+  const guard = useLeaveGuard(form.values.typedEmail !== '' || groups.at(-1)?.id === 'typed');
 
   // The form can be longer than the screen, so the first fault also shows above it.
   const [fault] = form.submitCount > 0 ? Object.values(form.errors) : [];
@@ -54,6 +57,7 @@ export function ShareForm({ job, send, ...toolbar }) {
     >
       <RecipientsPanel groups={groups} form={form} />
       <ContentsPanel attempts={job.attempts} form={form} />
+      <DiscardDialog guard={guard} />
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
 import { t } from '../../core/i18n.js';
 import { useJob } from '../../hooks/useJob.js';
 import { useShare } from '../../hooks/useShare.js';
-import { JobGone } from '../Jobs/JobGone';
+import { MissingJobScreen } from '../Jobs/MissingJobScreen';
 import { ShareForm } from './ShareForm';
 import { ShareResult } from './ShareResult';
 
 export function ShareScreen({ navigation, route }) {
   const job = useJob(route.params.jobId);
   const { share, send } = useShare(route.params.jobId);
-  if (!job) return <JobGone navigation={navigation} />;
+  if (!job) return <MissingJobScreen navigation={navigation} />;
 
   const toolbar = { title: t('share.title', { number: job.number }), onBack: navigation.goBack };
   if (share) return <ShareResult share={share} {...toolbar} />;
