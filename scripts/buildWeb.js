@@ -1,5 +1,4 @@
 // Builds the web app into build/web when it is missing or stale.
-import './generateAssets.js';
 import { fromRoot, sourceFiles } from './lib/paths.js';
 import { runExpo } from './lib/run.js';
 import { whenStale } from './lib/stamp.js';

@@ -5,7 +5,7 @@ import { fromRoot, sourceFiles } from './lib/paths.js';
 import { whenStale } from './lib/stamp.js';
 
 const sources = sourceFiles('scripts/assets');
-const inputs = [...sources, 'app/src/core/statuses.js', 'package-lock.json'];
+const inputs = [...sources, ...sourceFiles('app/src/core'), 'package-lock.json'];
 
 await whenStale('app/generated/.stamp', inputs, async () => {
   mkdirSync(fromRoot('app/generated'), { recursive: true });

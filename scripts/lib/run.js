@@ -2,6 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { ROOT, fromRoot } from './paths.js';
 
+export const EXPO_CLI = fromRoot('node_modules/expo/bin/cli');
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 /** Runs a command on this terminal, and resolves to whether it succeeded. */
 export async function succeeds(command, args, { cwd = ROOT, env } = {}) {
   const child = spawn(command, args, { cwd, stdio: 'inherit', env: { ...process.env, ...env } });
@@ -17,8 +20,8 @@ export async function run(command, args, options) {
 
 export const runNode = (args, options) => run(process.execPath, args, options);
 
-export const runExpo = (args, env) =>
-  runNode([fromRoot('node_modules/expo/bin/cli'), ...args], {
+export const runExpo = (args) =>
+  runNode([EXPO_CLI, ...args], {
     cwd: fromRoot('app'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: EXPO_ENV,
   });

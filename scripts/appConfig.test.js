@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { test } from 'node:test';
+import { fromRoot } from './lib/paths.js';
+import { EXPO_CLI, EXPO_ENV } from './lib/run.js';
+
+const config = JSON.parse(
+  execFileSync(process.execPath, [EXPO_CLI, 'config', '--type', 'introspect', '--json'], {
+    cwd: fromRoot('app'),
+    stdio: ['ignore', 'pipe', 'ignore'],
+    env: {
+      ...process.env,
+      ...EXPO_ENV,
+      BACKEND_URL: 'https://jobs.example.com/',
+      GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+      GOOGLE_MAPS_IOS_KEY: 'ios-key',
+    },
+  }),
+);
+const { ios, android } = config._internal.modResults;
+const { manifest } = android.manifest;
+const [application] = manifest.application;
+
+test("the backend's address and the map keys come from the environment", () => {
+  assert.equal(config.extra.backendUrl, 'https://jobs.example.com');
+  assert.equal(ios.infoPlist.GMSApiKey, 'ios-key');
+  const key = application['meta-data'].find(({ $ }) => $['android:name'].endsWith('geo.API_KEY'));
+  assert.equal(key.$['android:value'], 'android-key');
+});
+
+test('the app asks only for the camera, and for location while in use', () => {
+  assert.deepEqual(
+    Object.keys(ios.infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+    ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription'],
+  );
+  const asked = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  assert.deepEqual(asked.sort(), [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'INTERNET',
+  ]);
+});
+
+test('Android gives the job cache room, and backs up nothing', () => {
+  const size = android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB');
+  assert.equal(size.value, '200');
+  assert.equal(application.$['android:allowBackup'], 'false');
+});
