@@ -59,6 +59,7 @@ export default {
     gone: 'This job is no longer on this phone',
     goneHint: 'It was reassigned or removed. Any unsent attempts on it are kept.',
     loading: 'Opening the job',
+    seeUnsent: 'View unsent attempts',
     backToJobs: 'Back to Jobs',
     due: 'Due {{date}}',
     instructions: 'Instructions',

@@ -1,5 +1,59 @@
+import { IconButton } from '../../components/atoms/IconButton';
+import { OfflineBanner } from '../../components/molecules/OfflineBanner';
+import { Panel } from '../../components/molecules/Panel';
 import { Screen } from '../../components/molecules/Screen';
+import { t } from '../../core/i18n.js';
+import { useJob } from '../../hooks/useJob.js';
+import { useRouteStop } from '../../hooks/useRouteStop.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { AttemptTimeline } from '../Attempts/AttemptTimeline';
+import { AttachmentList } from '../Documents/AttachmentList';
+import { AddressesPanel } from './detail/AddressesPanel';
+import { ClientPanel } from './detail/ClientPanel';
+import { FactsPanel } from './detail/FactsPanel';
+import { jobButtons } from './detail/jobButtons';
+import { SummaryPanel } from './detail/SummaryPanel';
+import { MissingJobScreen } from './MissingJobScreen';
 
-export function JobDetailScreen({ navigation }) {
-  return <Screen title="JobDetail" onBack={navigation.goBack} />;
+export function JobDetailScreen({ navigation, route }) {
+  const { jobId } = route.params;
+  const job = useJob(jobId);
+  const { isAdmin } = useSession();
+  const syncStatus = useSyncStatus();
+  const routeStop = useRouteStop(jobId);
+  const open = (screen, params) => navigation.navigate(screen, { jobId, ...params });
+
+  if (!job) return <MissingJobScreen navigation={navigation} />;
+
+  const toolbarButton = (icon, label, screen) => (
+    <IconButton icon={icon} label={label} color="onPrimary" onPress={() => open(screen)} />
+  );
+
+  return (
+    <Screen
+      grouped
+      title={job.number}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          {toolbarButton('share-variant', t('jobDetail.share'), 'Share')}
+          {isAdmin && toolbarButton('dots-vertical', t('jobDetail.manage'), 'ManageJob')}
+        </>
+      }
+      banner={<OfflineBanner status={syncStatus} />}
+      buttons={jobButtons(job, routeStop, open)}
+    >
+      <SummaryPanel job={job} />
+      <AddressesPanel addresses={job.addresses} />
+      <Panel title={t('jobDetail.attempts')} icon="history">
+        <AttemptTimeline job={job} onOpen={(attemptId) => open('AttemptDetail', { attemptId })} />
+      </Panel>
+      <ClientPanel job={job} />
+      <Panel title={t('jobDetail.attachments')} icon="paperclip">
+        <AttachmentList job={job} onOpen={(attachmentId) => open('Document', { attachmentId })} />
+      </Panel>
+      <FactsPanel job={job} />
+    </Screen>
+  );
 }

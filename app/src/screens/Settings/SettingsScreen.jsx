@@ -1,5 +1,46 @@
+import { useState } from 'react';
+import { Button } from '../../components/atoms/Button';
+import { Fact } from '../../components/molecules/Fact';
+import { OfflineBanner } from '../../components/molecules/OfflineBanner';
+import { Panel } from '../../components/molecules/Panel';
 import { Screen } from '../../components/molecules/Screen';
+import { t } from '../../core/i18n.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { SignOutDialog } from '../Auth/SignOutDialog';
+import { SavedSignature } from '../Documents/SavedSignature';
+import { PhotoQualityPanel } from './PhotoQualityPanel';
+import { SyncPanel } from './SyncPanel';
 
 export function SettingsScreen({ navigation }) {
-  return <Screen title="Settings" onMenu={navigation.openDrawer} />;
+  const { user, company } = useSession();
+  const syncStatus = useSyncStatus();
+  const [signingOut, setSigningOut] = useState(false);
+  return (
+    <Screen
+      grouped
+      title={t('drawer.Settings')}
+      onMenu={navigation.openDrawer}
+      banner={<OfflineBanner status={syncStatus} />}
+    >
+      <Panel title={t('settings.profile')} icon="account">
+        <Fact label={t('settings.name')} value={user.displayName} />
+        <Fact label={t('settings.email')} value={user.email} />
+        <Fact label={t('settings.company')} value={`${company.name} · ${t(`role.${user.role}`)}`} />
+      </Panel>
+      <Panel title={t('settings.signature')} icon="draw">
+        <SavedSignature onRedraw={() => navigation.navigate('Signature')} />
+      </Panel>
+      <PhotoQualityPanel />
+      <SyncPanel status={syncStatus} onSeeUnsent={() => navigation.navigate('Unsent')} />
+      <Button
+        danger
+        mode="outlined"
+        icon="logout"
+        label={t('signOut.button')}
+        onPress={() => setSigningOut(true)}
+      />
+      {signingOut && <SignOutDialog onDismiss={() => setSigningOut(false)} />}
+    </Screen>
+  );
 }

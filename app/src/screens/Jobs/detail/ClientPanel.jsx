@@ -1,0 +1,42 @@
+import { IconButton } from '../../../components/atoms/IconButton';
+import { Text } from '../../../components/atoms/Text';
+import { Panel } from '../../../components/molecules/Panel';
+import { t } from '../../../core/i18n.js';
+import { useContactLinks } from '../../../hooks/useContactLinks.js';
+import { DetailRow } from './DetailRow';
+
+export function ClientPanel({ job }) {
+  const { call, write } = useContactLinks();
+  const { client } = job;
+  const subject = t('jobDetail.mailSubject', { number: job.number, name: job.recipientName });
+  return (
+    <Panel title={t('jobDetail.client')} icon="account">
+      {!client && <Text color="secondary">{t('jobDetail.noClient')}</Text>}
+      {client?.contacts.length === 0 && (
+        <DetailRow title={client.name} lines={[t('jobDetail.noContacts')]} />
+      )}
+      {client?.contacts.map(({ name, email, phone }, index) => (
+        <DetailRow
+          key={index}
+          title={index === 0 && client.name}
+          lines={[name !== client.name && name, email, phone]}
+        >
+          {Boolean(phone) && (
+            <IconButton
+              icon="phone"
+              label={t('jobDetail.call', { name: name || client.name })}
+              onPress={() => call(phone)}
+            />
+          )}
+          {Boolean(email) && (
+            <IconButton
+              icon="email"
+              label={t('jobDetail.write', { name: name || client.name })}
+              onPress={() => write(email, subject)}
+            />
+          )}
+        </DetailRow>
+      ))}
+    </Panel>
+  );
+}

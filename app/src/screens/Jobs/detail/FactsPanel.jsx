@@ -1,0 +1,16 @@
+import { Fact } from '../../../components/molecules/Fact';
+import { Panel } from '../../../components/molecules/Panel';
+import { formatRecentTime } from '../../../core/format.js';
+import { t } from '../../../core/i18n.js';
+
+export function FactsPanel({ job }) {
+  return (
+    <Panel title={t('jobDetail.details')} icon="text-box-outline">
+      {['description', 'caseTitle', 'caseNumber', 'court'].map((field) => (
+        <Fact key={field} label={t(`jobDetail.${field}`)} value={job[field]} />
+      ))}
+      <Fact label={t('jobDetail.assignee')} value={job.assigneeName ?? t('jobDetail.unassigned')} />
+      <Fact label={t('jobDetail.updated')} value={formatRecentTime(Date.parse(job.updatedAt))} />
+    </Panel>
+  );
+}

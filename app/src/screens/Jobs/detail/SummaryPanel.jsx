@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { acceptsAttempts } from '../../../../../domain/jobs/status.js';
+import { StatusPill } from '../../../components/atoms/StatusPill';
+import { Text } from '../../../components/atoms/Text';
+import { describeDue } from '../../../components/molecules/DueLabel';
+import { Notice } from '../../../components/molecules/Notice';
+import { Panel } from '../../../components/molecules/Panel';
+import { formatDate } from '../../../core/format.js';
+import { t } from '../../../core/i18n.js';
+import { space } from '../../../core/theme.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { layout } from '../../../styles/layout.js';
+
+export function SummaryPanel({ job }) {
+  const today = useToday();
+  const date = formatDate(job.dueDate, today);
+  const { text: nearness, overdue } = describeDue(job, today);
+  return (
+    <Panel style={styles.panel}>
+      <View style={[layout.wrap, styles.heading]}>
+        <Text variant="headline" selectable style={layout.shrink}>
+          {job.recipientName}
+        </Text>
+        <StatusPill status={job.status} />
+      </View>
+      <Text variant="detail" color="secondary">
+        {`${job.serviceType} · `}
+        <Text
+          variant="detail"
+          {...(overdue ? { color: 'error', weight: 'bold' } : { color: 'secondary' })}
+        >
+          {t('jobDetail.due', { date })}
+          {nearness !== date && ` · ${nearness}`}
+        </Text>
+      </Text>
+      {Boolean(job.instructions) && (
+        <Text selectable>
+          <Text weight="bold">{`${t('jobDetail.instructions')} `}</Text>
+          {job.instructions}
+        </Text>
+      )}
+      {!acceptsAttempts(job.status) && <Notice text={t('jobDetail.canceled')} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.xs },
+  heading: { justifyContent: 'space-between', rowGap: space.xs },
+});

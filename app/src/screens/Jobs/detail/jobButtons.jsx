@@ -1,0 +1,27 @@
+import { acceptsAttempts, takesAffidavit } from '../../../../../domain/jobs/status.js';
+import { Button } from '../../../components/atoms/Button';
+import { t } from '../../../core/i18n.js';
+
+/** The bottom bar's buttons. The last is the next step: an attempt, or once it is closed, the affidavit. */
+export function jobButtons(job, routeStop, open) {
+  if (!acceptsAttempts(job.status)) return null;
+  const toggleRoute = {
+    label: t(routeStop.onRoute ? 'jobDetail.removeFromRoute' : 'jobDetail.addToRoute'),
+    onPress: routeStop.toggle,
+  };
+  const record = {
+    label: t('jobDetail.record'),
+    icon: 'camera',
+    onPress: () => open('RecordAttempt'),
+  };
+  const sign = {
+    label: t('jobDetail.signAffidavit'),
+    icon: 'draw',
+    onPress: () => open('Affidavit'),
+  };
+  const [other, main] = takesAffidavit(job.status) ? [record, sign] : [toggleRoute, record];
+  return [
+    <Button key="other" mode="outlined" label={other.label} onPress={() => other.onPress()} />,
+    <Button key="main" {...main} />,
+  ];
+}

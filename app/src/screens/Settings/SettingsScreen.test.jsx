@@ -1,0 +1,32 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { freshPhone } from '../../../testing/fakePhone.js';
+import { launchApp, openFromDrawer, press, renderApp } from '../../../testing/renderApp';
+
+let standIn;
+beforeEach(async () => {
+  standIn = freshPhone();
+  await renderApp(standIn);
+  await openFromDrawer('Settings');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Sync now' })).toBeEnabled());
+});
+
+test('shows the profile, and explains a sync that failed', async () => {
+  expect(screen.getByText(standIn.server.email)).toBeOnTheScreen();
+  standIn.fail(500);
+  await press('Sync now');
+  expect(await screen.findByText(/The backend had a problem/)).toBeOnTheScreen();
+});
+
+test('a 401 returns to Sign-in', async () => {
+  standIn.fail(401);
+  await press('Sync now');
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('the photo quality survives a restart', async () => {
+  await press(/^Small/, 'radio');
+  await screen.unmount();
+  await launchApp();
+  await openFromDrawer('Settings');
+  await waitFor(() => expect(screen.getByRole('radio', { name: /^Small/ })).toBeChecked());
+});
