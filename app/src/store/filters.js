@@ -47,6 +47,12 @@ export const setSort = (sort) => useFiltersStore.setState({ sort });
 
 export const setFilters = (filters) => remember({ filters });
 
+/** Makes the search text the street or client filter. */
+export function turnTextInto(filter) {
+  const { text, filters } = useFiltersStore.getState();
+  remember({ text: '', filters: { ...filters, [filter]: text.trim() } });
+}
+
 export const setView = (view) => remember({ view });
 
 export function keepOpening(opening) {

@@ -1,29 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { countFilters } from '../../../../domain/filters/filters.js';
-import { Notice } from '../../components/molecules/Notice';
+import { EmptyState } from '../../components/molecules/EmptyState';
 import { t } from '../../core/i18n.js';
-import { space } from '../../core/theme.js';
-import { useHeld } from '../../hooks/useHeld.js';
 import { useHere } from '../../hooks/useHere.js';
 import { useJobResults } from '../../hooks/useJobResults.js';
 import { useOpening } from '../../hooks/useOpening.js';
 import { useToday } from '../../hooks/useToday.js';
 import { layout } from '../../styles/layout.js';
 import { ChipRow } from './controls/ChipRow';
-import { CountLine, CountLineLink } from './controls/CountLine';
+import { CountLine } from './controls/CountLine';
 import { NotOnMapLink } from './controls/NotOnMapLink';
-import { SortMenu } from './controls/SortMenu';
+import { LocationNotice, SortButton, SortMenu } from './controls/Sort';
+import { JobsMap } from './JobsMap';
 import { ListPane } from './list/ListPane';
 import { Pane } from './Pane';
 import { useCardProps } from './useCardProps.js';
 
 /** One result, as chips, a count, and a list or a map. */
-export function JobResults({ search, focused, navigation }) {
+export function JobResults({ search, navigation }) {
   const { text, filters, view, sort } = search;
+  const focused = useIsFocused();
   const today = useToday();
-  const { here, denied, locate } = useHere();
-  const [sortMenuOpen, setSortMenuOpen] = useState(false);
+  const { here } = useHere();
   const card = useCardProps(navigation, today);
 
   const query = { text, filters, today, nearestTo: sort === 'nearest' ? here : null };
@@ -31,21 +31,18 @@ export function JobResults({ search, focused, navigation }) {
   const result = useOpening(found, query);
   const resultKey = JSON.stringify([result?.words, filters]);
 
-  // With nothing to pin, the list's side explains why.
+  // The map waits for every job. With nothing to pin, the list's side explains why.
   const showsMap = view === 'map' && found?.count > 0;
-  const mapped = useHeld(
-    useMemo(() => ({ jobs: found?.jobs, filters, resultKey }), [found, filters, resultKey]),
-    showsMap,
+  const showsList = !showsMap && Boolean(view === 'map' ? found : result);
+  const sortable = showsList && result.count > 0;
+
+  const [sortMenuOpen, setSortMenuOpen] = useState(false);
+  if (sortMenuOpen && !(sortable && focused)) setSortMenuOpen(false);
+
+  const map = useMemo(
+    () => <JobsMap jobs={found?.jobs} filters={filters} resultKey={resultKey} {...card} />,
+    [found, filters, resultKey, card],
   );
-
-  function chooseSort(chosen) {
-    setSortMenuOpen(false);
-    search.setSort(chosen);
-    if (chosen === 'nearest') locate();
-  }
-
-  const sortLabel = t(`jobs.sort.${sort}`);
-  const showsSort = view === 'list' && result?.count > 0;
 
   return (
     <>
@@ -56,46 +53,31 @@ export function JobResults({ search, focused, navigation }) {
             result={result}
             narrowed={result?.words.length > 0 || countFilters(filters) > 0}
           >
-            {showsSort && (
-              <CountLineLink
-                label={sortLabel}
-                icon="menu-down"
-                aria-label={t('jobs.sort.button', { order: sortLabel })}
-                aria-expanded={sortMenuOpen}
-                onPress={() => setSortMenuOpen(!sortMenuOpen)}
-              />
-            )}
+            {sortable && <SortButton sort={sort} open={sortMenuOpen} onToggle={setSortMenuOpen} />}
             {showsMap && (
-              <NotOnMapLink {...mapped} onPress={() => navigation.navigate('NotOnMap')} />
+              <NotOnMapLink
+                jobs={found.jobs}
+                filters={filters}
+                onPress={() => navigation.navigate('NotOnMap')}
+              />
             )}
           </CountLine>
         </>
       )}
-      {showsSort && sort === 'nearest' && !here && (
-        <Notice
-          icon="crosshairs-gps"
-          text={t(denied ? 'jobs.sort.denied' : 'jobs.sort.locating')}
-          action={{ label: t('action.retry'), onPress: () => locate() }}
-          style={styles.notice}
-        />
-      )}
+      {sortable && sort === 'nearest' && <LocationNotice />}
       <View style={layout.fill}>
-        <Pane shown={!showsMap}>
+        {!showsList && !showsMap && <EmptyState busy title={t('jobs.empty.opening')} />}
+        <Pane shown={showsList}>
           <ListPane
-            result={view === 'map' ? found : result}
-            resultKey={JSON.stringify([resultKey, query.nearestTo])}
+            result={result}
+            resultKey={resultKey + JSON.stringify(query.nearestTo)}
             search={search}
             card={{ ...card, here, filters }}
           />
         </Pane>
-        {showsSort && sortMenuOpen && (
-          <SortMenu sort={sort} onChoose={chooseSort} onDismiss={() => setSortMenuOpen(false)} />
-        )}
+        <Pane shown={showsMap}>{map}</Pane>
+        {sortMenuOpen && <SortMenu search={search} onClose={() => setSortMenuOpen(false)} />}
       </View>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: space.md, marginBottom: space.xs },
-});

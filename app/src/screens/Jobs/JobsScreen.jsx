@@ -1,21 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { OfflineBanner } from '../../components/molecules/OfflineBanner';
 import { Screen } from '../../components/molecules/Screen';
 import { t } from '../../core/i18n.js';
 import { useJobSearch } from '../../hooks/useJobSearch.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { DraftReminder } from '../Attempts/DraftReminder';
 import { SearchControls } from './controls/SearchControls';
 import { SyncMark } from './controls/SyncMark';
 import { JobResults } from './JobResults';
 
 function Banner() {
-  return <OfflineBanner status={useSyncStatus()} />;
+  return (
+    <>
+      <OfflineBanner status={useSyncStatus()} />
+      <DraftReminder />
+    </>
+  );
 }
 
 export function JobsScreen({ navigation }) {
   const search = useJobSearch();
-  const focused = useIsFocused();
 
   const openFilters = () => {
     Keyboard.dismiss();
@@ -33,7 +37,7 @@ export function JobsScreen({ navigation }) {
       {search.restored && (
         <>
           <SearchControls search={search} onOpenFilters={openFilters} />
-          <JobResults search={search} focused={focused} navigation={navigation} />
+          <JobResults search={search} navigation={navigation} />
         </>
       )}
     </Screen>

@@ -1,20 +1,21 @@
-import { useState } from 'react';
+import { cloneElement, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useHeld } from '../../hooks/useHeld.js';
 
 /**
- * One of the screen's two views. It mounts when first shown, and then keeps its size while hidden,
- * and with that its scroll position or camera.
+ * One of the screen's two views, which is told whether it is `active`. It mounts when first shown.
+ * While hidden it keeps its size, and so its scroll position or camera, and is given no new work.
  */
 export function Pane({ shown, children }) {
-  const [used, setUsed] = useState(shown);
-  if (shown && !used) setUsed(true);
+  const held = useHeld(shown ? children : null, shown);
+  const content = useMemo(() => held && cloneElement(held, { active: shown }), [held, shown]);
   return (
     <View
       aria-hidden={!shown}
       collapsable={false}
       style={[StyleSheet.absoluteFill, !shown && styles.hidden]}
     >
-      {used && children}
+      {content}
     </View>
   );
 }

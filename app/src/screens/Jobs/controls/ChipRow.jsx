@@ -13,7 +13,7 @@ import { RemovableChip } from '../filters/RemovableChip';
 const SUGGESTION_ICONS = { street: 'map-marker-outline', client: 'domain' };
 
 /** Filters that the search text suggests, then those that are on, then the statuses. */
-export function ChipRow({ search: { text, filters, setText, setFilters }, result, today }) {
+export function ChipRow({ search: { text, filters, setFilters, turnTextInto }, result, today }) {
   const staff = useStaff();
   const active = activeFilters(filters);
   const suggestions = result?.suggestions ?? [];
@@ -25,19 +25,14 @@ export function ChipRow({ search: { text, filters, setText, setFilters }, result
   }, [leadingChips]);
 
   function suggestionChip({ filter, count }) {
-    const suggested = { ...filters, [filter]: text.trim() };
-    const label = describeFilter(filter, suggested);
-    const accept = () => {
-      setText('');
-      setFilters(suggested);
-    };
+    const label = describeFilter(filter, { [filter]: text.trim() });
     return (
       <Chip
         key={filter}
         label={t('jobs.suggestion', { label, shown: formatCount(count) })}
         icon={SUGGESTION_ICONS[filter]}
         color={colors.primary}
-        onPress={accept}
+        onPress={() => turnTextInto(filter)}
       />
     );
   }

@@ -1,8 +1,6 @@
 import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { EmptyState } from '../../../components/molecules/EmptyState';
 import { PullToRefresh } from '../../../components/molecules/PullToRefresh';
-import { t } from '../../../core/i18n.js';
 import { useSyncStatus } from '../../../hooks/useSyncStatus.js';
 import { JobList } from './JobList';
 import { NoJobs } from './NoJobs';
@@ -25,12 +23,10 @@ const pullToSync = <PullToSync />;
 /** The matching jobs or, when there are none, the reason and any close matches. */
 export function ListPane({ result, resultKey, search, card }) {
   const listed = useMemo(() => {
-    if (!result?.closeMatches.length) return result;
+    if (result.closeMatches.length === 0) return result;
     const jobs = result.closeMatches;
     return { jobs, sections: [{ name: 'close', count: jobs.length }] };
   }, [result]);
-
-  if (!result) return <EmptyState busy title={t('jobs.empty.opening')} />;
 
   if (listed.jobs.length === 0) {
     return (
@@ -38,7 +34,7 @@ export function ListPane({ result, resultKey, search, card }) {
         {result.total === 0 ? (
           <NoJobs />
         ) : (
-          <NoMatches search={search} suggested={result.suggestions.length > 0} />
+          <NoMatches search={search} suggestion={result.suggestions[0]} />
         )}
       </ScrollView>
     );

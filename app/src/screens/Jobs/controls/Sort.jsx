@@ -1,0 +1,84 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { ChoiceRow } from '../../../components/molecules/ChoiceRow';
+import { Notice } from '../../../components/molecules/Notice';
+import { t } from '../../../core/i18n.js';
+import { colors, radius, shadows, space } from '../../../core/theme.js';
+import { useHere } from '../../../hooks/useHere.js';
+import { CountLineLink } from './CountLine';
+
+const SORTS = ['due', 'nearest'];
+
+export function SortButton({ sort, open, onToggle }) {
+  const order = t(`jobs.sort.${sort}`);
+  return (
+    <CountLineLink
+      label={order}
+      icon="menu-down"
+      aria-label={t('jobs.sort.button', { order })}
+      aria-expanded={open}
+      onPress={() => onToggle(!open)}
+    />
+  );
+}
+
+/** Says why "Nearest" is not in force, for as long as there is no position. */
+export function LocationNotice() {
+  const { here, denied, locate } = useHere();
+  if (here) return null;
+  return (
+    <Notice
+      icon="crosshairs-gps"
+      text={t(denied ? 'jobs.sort.denied' : 'jobs.sort.locating')}
+      action={{ label: t('action.retry'), onPress: () => locate() }}
+      style={styles.notice}
+    />
+  );
+}
+
+/** Drops down over the list. Paper's Menu is unreliable on phones. */
+export function SortMenu({ search: { sort, setSort }, onClose }) {
+  const { locate } = useHere();
+
+  function choose(option) {
+    onClose();
+    setSort(option);
+    if (option === 'nearest') locate();
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={onClose}
+      />
+      <View role="radiogroup" aria-label={t('jobs.sort.title')} style={styles.menu}>
+        {SORTS.map((option) => (
+          <ChoiceRow
+            key={option}
+            role="radio"
+            label={t(`jobs.sort.${option}`)}
+            checked={option === sort}
+            onPress={() => choose(option)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.md, marginBottom: space.xs },
+  menu: {
+    width: 220,
+    alignSelf: 'flex-end',
+    marginTop: space.xs,
+    marginRight: space.md,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+    backgroundColor: colors.page,
+    boxShadow: shadows.raised,
+  },
+});
