@@ -1,5 +1,82 @@
-import { Screen } from '../../components/molecules/Screen';
+import { useEffect } from 'react';
+import { formatStamp } from '../../../../domain/dates.js';
+import { Button } from '../../components/atoms/Button';
+import { t } from '../../core/i18n.js';
+import { useAttempt } from '../../hooks/useAttempt.js';
+import { useDraft } from '../../hooks/useDraft.js';
+import { useJob } from '../../hooks/useJob.js';
+import { useStampedCopy } from '../../hooks/useStampedCopy.js';
+import { AttemptGone } from './detail/AttemptGone';
+import { PhotoGallery } from './photos/PhotoGallery';
+import { describeAccuracy, describeCoordinates, dotted } from './wording.js';
 
-export function PhotoViewerScreen({ navigation }) {
-  return <Screen title="PhotoViewer" onBack={navigation.goBack} />;
+/** Shows a saved attempt's photos or, given a `draftId`, those that may still be removed. */
+export function PhotoViewerScreen({ navigation, route: { params } }) {
+  const Viewer = params.draftId ? DraftPhotos : AttemptPhotos;
+  return <Viewer navigation={navigation} {...params} />;
+}
+
+const captionsOf = (capturedAt, fix) => [
+  capturedAt && formatStamp(capturedAt, 'EEE, MMM d, yyyy · h:mm:ss a'),
+  dotted([describeCoordinates(fix?.lat, fix?.lng), describeAccuracy(fix?.accuracyM)]) ||
+    t('photos.noLocation'),
+];
+
+function AttemptPhotos({ navigation, jobId, attemptId, index }) {
+  const attempt = useAttempt(jobId, attemptId);
+  const job = useJob(jobId) ?? attempt?.job;
+  const { saveCopy, saving } = useStampedCopy(attempt, job?.number);
+  if (!attempt) return <AttemptGone onBack={navigation.goBack} />;
+
+  const { photos } = attempt;
+  const onBackend = attempt.syncState === 'synced' || attempt.onlyNotesUnsent;
+  return (
+    <PhotoGallery
+      jobId={jobId}
+      attemptId={attemptId}
+      photos={photos}
+      initialIndex={index}
+      captions={(shown) => captionsOf(photos[shown].capturedAt, photos[shown])}
+      button={(shown) => (
+        <Button
+          mode="outlined"
+          icon="tray-arrow-down"
+          label={t(onBackend ? 'photos.saveStamped' : 'photos.stampedLater')}
+          disabled={!onBackend}
+          busy={saving}
+          onPress={() => saveCopy(shown)}
+        />
+      )}
+    />
+  );
+}
+
+function DraftPhotos({ navigation, draftId, index }) {
+  const { draft, drafts } = useDraft(draftId);
+  const photos = draft?.photos ?? [];
+  const isEmpty = photos.length === 0;
+
+  useEffect(() => {
+    if (isEmpty) navigation.goBack();
+  }, [isEmpty, navigation]);
+  if (isEmpty) return null;
+
+  return (
+    <PhotoGallery
+      jobId={draft.job.id}
+      attemptId={draftId}
+      photos={photos}
+      initialIndex={index}
+      captions={(shown) => captionsOf(photos[shown].capturedAt, photos[shown].fix)}
+      button={(shown) => (
+        <Button
+          mode="outlined"
+          danger
+          icon="delete-outline"
+          label={t('photos.remove')}
+          onPress={() => drafts.removePhoto(draftId, photos[shown].id)}
+        />
+      )}
+    />
+  );
 }

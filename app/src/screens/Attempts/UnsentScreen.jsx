@@ -1,5 +1,87 @@
+import { Button } from '../../components/atoms/Button';
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { Notice } from '../../components/molecules/Notice';
+import { OfflineBanner } from '../../components/molecules/OfflineBanner';
+import { Panel } from '../../components/molecules/Panel';
 import { Screen } from '../../components/molecules/Screen';
+import { formatRecentTime, formatStampTime } from '../../core/format.js';
+import { t } from '../../core/i18n.js';
+import { useDrafts } from '../../hooks/useDrafts.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useUnsent } from '../../hooks/useUnsent.js';
+import { AttemptRow } from './AttemptRow';
+import { DraftRow } from './DraftRow';
+import { Refusal } from './Refusal';
+import { SyncLabel } from './SyncLabel';
+import { dotted } from './wording.js';
 
+const nameOf = (job) => dotted([job.recipientName, job.number]);
+
+/** Everything that exists only on this phone: drafts, and attempts that the backend lacks. */
 export function UnsentScreen({ navigation }) {
-  return <Screen title="Unsent" onBack={navigation.goBack} />;
+  const unsent = useUnsent();
+  const drafts = useDrafts();
+  const status = useSyncStatus();
+  const failed = unsent.filter((attempt) => attempt.syncState === 'failed');
+  const waiting = unsent.filter((attempt) => attempt.syncState !== 'failed');
+
+  const rowOf = (attempt) => (
+    <AttemptRow
+      key={attempt.id}
+      photo={{ jobId: attempt.jobId, attemptId: attempt.id, photoId: attempt.photoIds[0] }}
+      title={nameOf(attempt.job)}
+      detail={dotted([t(`outcome.${attempt.outcome}`), formatStampTime(attempt.attemptedAt)])}
+      onPress={() =>
+        navigation.navigate('AttemptDetail', { jobId: attempt.jobId, attemptId: attempt.id })
+      }
+    >
+      <SyncLabel attempt={attempt} />
+    </AttemptRow>
+  );
+
+  return (
+    <Screen
+      grouped
+      title={t('unsent.title')}
+      onBack={navigation.goBack}
+      banner={<OfflineBanner status={status} />}
+      buttons={
+        <Button
+          icon="sync"
+          label={t('unsent.syncNow')}
+          busy={status.syncing}
+          onPress={status.syncNow}
+        />
+      }
+    >
+      {status.online && status.error && <Notice tone="warning" text={t('unsent.syncFailed')} />}
+      {failed.map((attempt) => (
+        <Panel key={attempt.id}>
+          {rowOf(attempt)}
+          <Refusal attempt={attempt} />
+        </Panel>
+      ))}
+      {drafts.length > 0 && (
+        <Panel title={t('unsent.drafts')} icon="pencil-outline">
+          {drafts.map((draft) => (
+            <DraftRow key={draft.id} draft={draft} title={nameOf(draft.job)} />
+          ))}
+        </Panel>
+      )}
+      {waiting.length > 0 && (
+        <Panel title={t('unsent.saved')} icon="cloud-upload-outline">
+          {waiting.map(rowOf)}
+        </Panel>
+      )}
+      {unsent.length + drafts.length === 0 && (
+        <EmptyState
+          icon="cloud-check-outline"
+          title={t('unsent.empty')}
+          hint={
+            status.lastSyncAt && t('unsent.lastSync', { time: formatRecentTime(status.lastSyncAt) })
+          }
+        />
+      )}
+    </Screen>
+  );
 }

@@ -36,6 +36,8 @@ export function createDrafts({ kept, queue, feed, compress, newId, onChange }) {
   const photos = createDraftPhotos({ book, files, feed, onLocated: sealIfLocated });
   const unsealed = new Set();
 
+  const isEditable = (id) => book.get(id) && !book.get(id).saving && !book.get(id).ended;
+
   async function sealIfLocated(id) {
     const taken = book.get(id).photos;
     if (taken.some(awaitsFix) || !unsealed.delete(id)) return;
@@ -102,11 +104,13 @@ export function createDrafts({ kept, queue, feed, compress, newId, onChange }) {
       }
     },
 
-    removePhoto: photos.remove,
+    async removePhoto(id, photoId) {
+      if (isEditable(id)) await photos.remove(id, photoId);
+    },
 
     /** Resolves to whether this call stored the attempt. If it failed, the draft says why. */
     async save(id, form) {
-      if (book.get(id).saving || book.get(id).ended) return false;
+      if (!isEditable(id)) return false;
       book.show(id, { saving: true, problem: null });
       try {
         if (await photos.storeAll(id)) await enqueue(id, form);
@@ -118,7 +122,7 @@ export function createDrafts({ kept, queue, feed, compress, newId, onChange }) {
     },
 
     async discard(id) {
-      if (!book.get(id) || book.get(id).saving || book.get(id).ended) return;
+      if (!isEditable(id)) return;
       book.keep(id, { ended: true });
       await photos.settle(id);
       photos.release(id);

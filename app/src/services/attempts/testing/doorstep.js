@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { openAccountStorage } from '../../storage/accountStorage.js';
+import { createDrafts } from '../drafts.js';
+import { createLocationFeed } from '../locationFeed.js';
+
+export const DOOR = { lat: 37.7589, lng: -122.4148 };
+export const JOB = { id: 'job', version: 3, addresses: [{ id: 'address', ...DOOR }] };
+
+/** Storage in memory. Once `stepsLeft` runs out it stops answering, as in a killed app. */
+function createDisk() {
+  const disk = { rows: new Map(), contents: new Map(), stepsLeft: Infinity, full: false };
+  const { rows, contents } = disk;
+  const stepped = (calls) =>
+    Object.fromEntries(
+      Object.entries(calls).map(([name, call]) => [
+        name,
+        async (...values) => (disk.stepsLeft-- > 0 ? call(...values) : new Promise(() => {})),
+      ]),
+    );
+  const put = (map, name, value) => {
+    if (disk.full) throw new Error('ENOSPC');
+    map.set(name, value);
+  };
+  const under = (map, prefix) => [...map.keys()].filter((name) => name.startsWith(prefix));
+
+  return Object.assign(disk, {
+    backendUrl: 'http://127.0.0.1',
+    keyValue: stepped({
+      get: (key) => rows.get(key) ?? null,
+      set: (key, text) => put(rows, key, text),
+      remove: (keys) => keys.forEach((key) => rows.delete(key)),
+      keys: (prefix) => under(rows, prefix),
+    }),
+    // A temporary URI stands for its own content.
+    files: stepped({
+      write: (name, bytes) => put(contents, name, bytes),
+      adopt: (uri, name) => put(contents, name, uri),
+      uri: (name) => contents.get(name),
+      size: (name) => contents.get(name)?.length ?? null,
+      remove: (name) => under(contents, name).forEach((other) => contents.delete(other)),
+    }),
+  });
+}
+
+/** The draft service with a mocked clock, a GPS to steer, and a queue that only stores. */
+export function standAtDoor(t) {
+  t.mock.timers.enable({ apis: ['setTimeout', 'setInterval', 'Date'], now: Date.UTC(2027, 0, 5) });
+  const gps = { access: 'granted', watches: new Set() };
+  const device = {
+    getLocationAccess: async () => gps.access,
+    requestLocationAccess: async () => gps.access,
+    watchLocation(onFix, onError) {
+      const watch = { onFix, onError };
+      gps.watches.add(watch);
+      return () => gps.watches.delete(watch);
+    },
+  };
+
+  const door = {
+    gps,
+    compress: async (uri) => `small ${uri}`,
+    settle: () => nextTurn(),
+
+    async wait(seconds) {
+      for (let waited = 0; waited < seconds; waited += 1) {
+        t.mock.timers.tick(1000);
+        await nextTurn();
+      }
+    },
+
+    report(fix) {
+      const whole = { ...DOOR, accuracyM: 10, mocked: false, time: Date.now(), ...fix };
+      [...gps.watches].forEach(({ onFix }) => onFix(whole));
+      return nextTurn();
+    },
+
+    /** Starts the app on this disk, with the form open on a blank draft. */
+    async launch(disk = createDisk()) {
+      const { kept } = openAccountStorage(disk, 'user');
+      const queued = (id) => kept.getJson(`queue/${id}`);
+      const queue = {
+        has: async (id) => (await queued(id)) !== null,
+        save: t.mock.fn((attempt) => kept.setJson(`queue/${attempt.id}`, attempt)),
+        seal: t.mock.fn(),
+      };
+      const shown = new Map();
+      const feed = createLocationFeed(device);
+      const drafts = createDrafts({
+        kept,
+        queue,
+        feed,
+        newId: randomUUID,
+        compress: (uri) => door.compress(uri),
+        onChange: (draft) => shown.set(draft.id, draft),
+      });
+      await drafts.load();
+      const closeForm = feed.subscribe(() => {});
+      await nextTurn();
+      const blank = drafts.blank(JOB);
+      return Object.assign(door, { disk, drafts, queue, queued, shown, feed, blank, closeForm });
+    },
+
+    draft: () => door.shown.get(door.blank.id),
+    files: () => [...door.disk.contents.values()],
+    save: () => door.drafts.save(door.blank.id, { outcome: 'not_served' }),
+
+    shoot(uri = 'shot') {
+      door.drafts.addPhoto(door.blank, async () => uri);
+      return nextTurn();
+    },
+  };
+  return door;
+}
