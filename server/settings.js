@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { Refusal } from './http/refusal.js';
 
@@ -25,6 +26,16 @@ function readPublicUrl(text) {
   return origin;
 }
 
+function readTrustProxy(text, publicUrl) {
+  // The backend speaks only http, so an https address means that a proxy stands before it.
+  if (text === undefined) return publicUrl?.startsWith('https:') ? 'loopback' : false;
+  if (text.split(',').every((range) => isIP(range.trim().split('/')[0]))) return text;
+  throw badSetting(
+    'TRUST_PROXY',
+    "the proxy's addresses or ranges, such as 10.0.0.5,172.17.0.0/16",
+  );
+}
+
 function readLogLevel(text = 'info') {
   if (!LOG_LEVELS.includes(text)) throw badSetting('LOG_LEVEL', `one of ${LOG_LEVELS.join(', ')}`);
   return text;
@@ -40,8 +51,7 @@ export function readSettings(environment) {
     dataFolder: path.resolve(env.PSJ_DATA ?? 'data'),
     webFolder: path.resolve(import.meta.dirname, '../build/web'),
     publicUrl,
-    // The backend speaks only http, so an https address means that a proxy stands before it.
-    trustProxy: env.TRUST_PROXY ?? (publicUrl?.startsWith('https:') ? 'loopback' : false),
+    trustProxy: readTrustProxy(env.TRUST_PROXY, publicUrl),
     smtpUrl: readUrl('SMTP_URL', env.SMTP_URL, ['smtp:', 'smtps:'], 'smtp://mail.example.com:587'),
     mailFrom: env.MAIL_FROM ?? null,
     mapTilesUrl: readUrl(

@@ -29,9 +29,12 @@ function requestParameters(context, request, given) {
       .matches(/^[\w-]{43}$/),
     code_challenge_method: oneOf('S256'),
   });
-  if (schema.isValidSync(given ?? {}, { strict: true })) return validate(schema, given);
-  const message = 'This sign-in link is not valid. Go back to the app and tap Sign in again.';
-  throw new Refusal(400, 'bad_sign_in_link', message);
+  try {
+    return validate(schema, given);
+  } catch {
+    const message = 'This sign-in link is not valid. Go back to the app and tap Sign in again.';
+    throw new Refusal(400, 'bad_sign_in_link', message);
+  }
 }
 
 /** Limits failures for one account from one address, and for all accounts from one address. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { safeFileName } from '../../domain/files/fileName.js';
 import { groupRows } from '../db/rows.js';
 import { notFound } from '../http/refusal.js';
 import { visibleTo } from '../jobs/access.js';
 import { touchJobs } from '../jobs/changes.js';
-import { safeFileName } from './fileNames.js';
 
 function toAttachment(row) {
   const { id, jobId, kind, fileName, mimeType, sizeBytes, sha256, createdBy, createdAt } = row;

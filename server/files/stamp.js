@@ -9,6 +9,7 @@ const FONT_FILE = createRequire(import.meta.url).resolve(
   '@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf',
 );
 const MIN_WIDTH_PX = 640;
+const MAX_EDGE_PX = 2400;
 
 function placeLine(photo) {
   if (!hasCoordinates(photo)) return 'No location recorded';
@@ -24,8 +25,11 @@ export const stampLines = (photo) => [
 
 /** A copy of a photo (its attachments row), with its time and place in a band below the picture. */
 export async function stampedPhoto(context, photo) {
-  const image = openImage(context.files.pathOf(photo.storageKey)).autoOrient();
-  const upright = (await image.metadata()).autoOrient;
+  const { data: pixels, info: upright } = await openImage(context.files.pathOf(photo.storageKey))
+    .autoOrient()
+    .resize(MAX_EDGE_PX, MAX_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   const width = Math.max(upright.width, MIN_WIDTH_PX);
   const size = Math.round(width / 26);
   const { data, info } = await sharp({
@@ -42,7 +46,7 @@ export async function stampedPhoto(context, photo) {
     .toBuffer({ resolveWithObject: true });
 
   const margin = Math.round(size * 0.7);
-  const bytes = await image
+  const bytes = await sharp(pixels, { raw: upright })
     .extend({ bottom: info.height + 2 * margin, right: width - upright.width, background: 'black' })
     .composite([{ input: data, left: size, top: upright.height + margin }])
     .jpeg({ quality: 88 })

@@ -14,7 +14,8 @@ async function syncToDisk(fileOrFolder, flags) {
 }
 
 // Windows cannot open a folder, and does not need to.
-const syncFolder = (folder) => (process.platform === 'win32' ? null : syncToDisk(folder, 'r'));
+export const syncFolder = (folder) =>
+  process.platform === 'win32' ? null : syncToDisk(folder, 'r');
 
 /**
  * Files are named by their SHA-256 and never change or go, so a retried upload lands on the same

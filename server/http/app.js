@@ -72,7 +72,7 @@ export async function buildApp(context, extend) {
   app.decorateRequest('user', null);
   app.decorateReply('refusalCode', null);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
+  app.setNotFoundHandler((request, reply) => sendError(notFound('page'), request, reply));
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });

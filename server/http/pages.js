@@ -13,7 +13,7 @@ const roboto = (weight) =>
 
 const ASSETS = {
   'page.css': ['text/css', new URL('./pages/page.css', import.meta.url)],
-  'icon.svg': ['image/svg+xml', new URL('./pages/icon.svg', import.meta.url)],
+  'logo.png': ['image/png', new URL('../../app/assets/brand/logo.png', import.meta.url)],
   'regular.ttf': ['font/ttf', roboto('400Regular')],
   'bold.ttf': ['font/ttf', roboto('700Bold')],
 };

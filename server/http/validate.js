@@ -5,35 +5,48 @@ import { invalid } from './refusal.js';
 const MAX_LIST_ITEMS = 1000;
 const MAX_FAULTS = 20;
 
+const worded = (message) => (message.startsWith('validation.') ? t(message) : message);
+
 // yup checks every item of a list before its length, which takes seconds for a huge one.
-function findHugeList(value, path = '', depth = 0) {
-  if (value === null || typeof value !== 'object' || depth > 4) return null;
-  if (Array.isArray(value) && value.length > MAX_LIST_ITEMS) return path;
-  for (const key of Object.keys(value)) {
-    const found = findHugeList(value[key], path ? `${path}.${key}` : key, depth + 1);
-    if (found !== null) return found;
+function refuseHugeList(schema, path) {
+  const ownLimit = schema.tests.find(({ OPTIONS }) => OPTIONS.name === 'max')?.OPTIONS.message;
+  throw invalid({ [path]: worded(ownLimit ?? 'At most 1,000 items') });
+}
+
+/**
+ * Keeps only the fields that the schema knows. yup throws, instead of reporting a fault, on a key
+ * such as "toString" and on a list or an object in the place of text.
+ */
+function knownPart(schema, value, path) {
+  if (value === null || typeof value !== 'object') return value;
+  if (schema.type !== (Array.isArray(value) ? 'array' : 'object')) {
+    throw invalid({ [path]: `Must not be ${Array.isArray(value) ? 'a list' : 'an object'}` });
   }
-  return null;
+  if (schema.type === 'array') {
+    if (value.length > MAX_LIST_ITEMS) refuseHugeList(schema, path);
+    return value.map((item, index) => knownPart(schema.innerType, item, `${path}[${index}]`));
+  }
+  const known = {};
+  for (const [name, field] of Object.entries(schema.fields)) {
+    if (value[name] === undefined) continue;
+    known[name] = knownPart(field, value[name], path ? `${path}.${name}` : name);
+  }
+  return known;
 }
 
 function faultsOf(error) {
   const fields = {};
   for (const { path, message } of error.inner.slice(0, MAX_FAULTS)) {
-    fields[path ?? ''] ??= message.startsWith('validation.') ? t(message) : message;
+    fields[path ?? ''] ??= worded(message);
   }
   return fields;
 }
 
 /** Gives the input cast by a yup schema, or refuses it with a 400 that names each bad field. */
 export function validate(schema, input) {
-  const hugeList = findHugeList(input);
-  if (hugeList !== null) throw invalid({ [hugeList]: 'No list may hold more than 1,000 items' });
+  const known = knownPart(schema, input ?? {}, '');
   try {
-    return schema.validateSync(input ?? {}, {
-      abortEarly: false,
-      stripUnknown: true,
-      disableStackTrace: true,
-    });
+    return schema.validateSync(known, { abortEarly: false, disableStackTrace: true });
   } catch (error) {
     throw ValidationError.isError(error) ? invalid(faultsOf(error)) : error;
   }

@@ -1,6 +1,6 @@
 // A cursor holds a place in one user's feed: a phase, and the last (syncSeq, id) that was sent.
 // A full pull sends the open jobs up to change `upTo`, then the closed ones, then later changes.
-export const PHASES = ['open', 'closed', 'changes'];
+const PHASES = ['open', 'closed', 'changes'];
 
 const scopeOf = (user, company) => [company.syncEpoch, user.id, user.role].join();
 

@@ -43,11 +43,11 @@ const startOf = (phase, upTo) => ({
   id: null,
 });
 
-async function nextPage(db, user, company, start) {
+async function nextPage(db, user, company, start, pageSize) {
   const ids = [];
   let place = start;
   while (true) {
-    const room = PAGE_SIZE - ids.length;
+    const room = pageSize - ids.length;
     const feed = feedAfter(db, user, place).orderBy('syncSeq').orderBy('id');
     const rows = await feed.limit(room).execute();
     ids.push(...rows.map(({ id }) => id));
@@ -60,7 +60,7 @@ async function nextPage(db, user, company, start) {
 }
 
 /** The next page of what changed for a user since a cursor. With no usable cursor, everything. */
-export function pullJobs(context, user, cursor) {
+export function pullJobs(context, user, cursor, { pageSize = PAGE_SIZE } = {}) {
   return read(context, async (tx) => {
     const company = await tx.db
       .selectFrom('companies')
@@ -69,7 +69,7 @@ export function pullJobs(context, user, cursor) {
       .executeTakeFirstOrThrow();
     const held = readCursor(user, company, cursor);
     const start = held ?? startOf('open', company.syncSeq);
-    const { ids, place, more } = await nextPage(tx.db, user, company, start);
+    const { ids, place, more } = await nextPage(tx.db, user, company, start, pageSize);
     const named = await readJobs(tx, [...new Set(ids)]);
     return {
       jobs: named.filter((job) => maySee(user, job)),

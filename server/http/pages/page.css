@@ -45,13 +45,14 @@ main,
 .toolbar div {
   display: flex;
   align-items: center;
-  gap: 10px;
+  gap: 4px;
   min-height: 56px;
   padding-block: 8px;
 }
 .toolbar img {
-  width: 32px;
-  height: 32px;
+  width: 40px;
+  height: 40px;
+  margin-left: -8px;
 }
 .narrow {
   max-width: 24rem;
