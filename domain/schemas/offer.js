@@ -26,6 +26,7 @@ export const offerFormSchema = (today) =>
     postalCode: requiredLine(),
     dueDate: field
       .day()
+      .transform((day) => day || undefined)
       .required(field.REQUIRED)
       .test('ahead', 'validation.dayPassed', (day) => !day || day >= today),
     fee: field

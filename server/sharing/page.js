@@ -11,6 +11,7 @@ import { lastDay } from './shareMail.js';
 import { findShare } from './shares.js';
 
 const PAGE = new URL('./page.eta', import.meta.url);
+const EXPIRED_PAGE = new URL('./expired.eta', import.meta.url);
 
 // Stamping takes real work, and anyone with a link can ask for it.
 const PHOTO_OPTIONS = {
@@ -18,20 +19,13 @@ const PHOTO_OPTIONS = {
   config: { rateLimit: { max: 300, timeWindow: MINUTE_MS } },
 };
 
-async function requireLiveShare(context, token) {
+async function requireShare(context, token) {
   const share = await findShare(context, 'token', token);
-  if (!share) {
-    throw new Refusal(404, 'not_found', 'This link is not valid. Check that all of it was copied.');
-  }
-  if (share.expiresAt <= isoTime(context)) {
-    throw new Refusal(
-      410,
-      'expired',
-      'This link has expired. Ask its sender to share the job again.',
-    );
-  }
-  return share;
+  if (share) return share;
+  throw new Refusal(404, 'not_found', 'This link is not valid. Check that all of it was copied.');
 }
+
+const hasExpired = (context, share) => share.expiresAt <= isoTime(context);
 
 async function requireSharedPhoto({ db }, share, id) {
   const photo = await db
@@ -45,19 +39,23 @@ async function requireSharedPhoto({ db }, share, id) {
 
 export function sharePageRoutes(app, context) {
   app.get('/share/:token', async ({ params }, reply) => {
-    const share = await requireLiveShare(context, params.token);
-    const job = await readJob(context, share.jobId);
+    const share = await requireShare(context, params.token);
     const company = await findCompany(context, share.companyId);
+    const frame = { brand: company.name, lastDay: lastDay(company, share) };
+    if (hasExpired(context, share)) {
+      return sendPage(reply.code(410), EXPIRED_PAGE, { ...frame, title: 'This link has expired' });
+    }
+    const job = await readJob(context, share.jobId);
     return sendPage(reply, PAGE, {
+      ...frame,
       title: `Job ${job.number}`,
-      brand: company.name,
-      lastDay: lastDay(company, share),
       ...sharedView(share, job),
     });
   });
 
   app.get('/share/:token/photos/:id', PHOTO_OPTIONS, async ({ params }, reply) => {
-    const share = await requireLiveShare(context, params.token);
+    const share = await requireShare(context, params.token);
+    if (hasExpired(context, share)) throw new Refusal(410, 'expired', 'This link has expired.');
     const photo = await requireSharedPhoto(context, share, params.id);
     return sendBytes(reply, await stampedPhoto(context, photo));
   });

@@ -41,6 +41,13 @@ test('ticked photos are stamped, and no other file can be reached', async () => 
   assert.equal((await open(`${share.path}/photos/${document.id}`)).status, 404);
 });
 
+test('an attempt from a phone with a wrong clock says so', async () => {
+  const attemptedAt = new Date(time + DAY_MS).toISOString();
+  const { id } = await backend.addAttempt(backend.server, job, { attemptedAt });
+  const { body } = await open((await addShare(backend, job, { attemptIds: [id] })).path);
+  assert.match(body, /this time may be wrong/);
+});
+
 test('the page keeps its link out of caches, indexes and referrers', async () => {
   const { headers, body } = await open((await addShare(backend, job)).path);
   assert.equal(headers['cache-control'], 'no-store');

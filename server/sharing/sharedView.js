@@ -1,9 +1,12 @@
 import { fullAddress } from '../../domain/geo/address.js';
+import { wholeMetres } from '../../domain/geo/wholeMetres.js';
 import { fullDay, fullStamp } from '../mail/text.js';
 import { t } from '../wording.js';
 import { sharePath } from './shares.js';
 
 // The page gets only what these functions name, so a new field on a job is private by default.
+
+const CLOCK_OFF = 'The phone’s clock was more than five minutes off, so this time may be wrong.';
 
 const present = (facts) => Object.entries(facts).filter(([, value]) => value);
 
@@ -21,7 +24,7 @@ const summaryOf = (job) =>
 
 function locationOf({ gpsVerified, distanceM, unverifiedReason }) {
   return gpsVerified
-    ? `${t('verification.verified')} · ${Math.round(distanceM)} m from the address`
+    ? `${t('verification.verified')} · ${wholeMetres(distanceM)} m from the address`
     : `${t('verification.unverified')} · ${t(`verification.reason.${unverifiedReason}`)}`;
 }
 
@@ -29,12 +32,13 @@ const attemptOf = (attempt, share) => ({
   outcome: t(`outcome.${attempt.outcome}`),
   facts: present({
     Time: fullStamp(attempt.attemptedAt),
+    Clock: attempt.flags.includes('clock_off') && CLOCK_OFF,
     Address: fullAddress(attempt.address),
     Location: locationOf(attempt),
     'Person served': attempt.personServed,
     'Their description': attempt.personDescription,
     Manner: attempt.manner && t(`manner.${attempt.manner}`),
-    Notes: attempt.notes,
+    [attempt.notesEditedAt ? 'Notes (edited)' : 'Notes']: attempt.notes,
     Server: attempt.serverName,
   }),
   photoPaths: (share.includePhotos ? attempt.photoIds : []).map(

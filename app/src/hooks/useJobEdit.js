@@ -8,7 +8,8 @@ export const useJobEdit = (jobId) => async (patch) => {
     await syncNow();
     return job;
   } catch (error) {
-    if (error.code === 'version_conflict') await syncNow();
-    throw error;
+    if (error.code !== 'version_conflict') throw error;
+    // A conflict is told only together with the fields that won it.
+    throw (await syncNow()).error ?? error;
   }
 };

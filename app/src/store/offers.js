@@ -41,7 +41,7 @@ async function answer(request) {
 export async function acceptOffer(offerId, choice) {
   const account = currentAccount();
   await answer(account.api.acceptOffer(offerId, choice));
-  account.syncNow();
+  await account.syncNow();
 }
 
 export const declineOffer = (offerId, form) =>

@@ -23,7 +23,7 @@ export function ContentsPanel({ attempts, form }) {
       {[...attempts].reverse().map((attempt) => (
         <ChoiceRow
           key={attempt.id}
-          label={t(`outcome.${attempt.outcome}`)}
+          label={t('share.attempt', { outcome: t(`outcome.${attempt.outcome}`) })}
           detail={describeAttempt(attempt)}
           disabled={attempt.syncState !== 'synced'}
           checked={attemptIds.includes(attempt.id)}
