@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { importingCompany } from '../import/testing/company.js';
+import { jobRow } from '../import/testing/jobsFile.js';
+import { loadPoints } from './loadPoints.js';
+import { retryFailedAddresses } from './retryFailed.js';
+
+const HARTFORD = { city: 'Hartford', region: 'CT', postalCode: '06106' };
+
+const pointRow = (overrides) => ({
+  LON: -72.69,
+  LAT: 41.75,
+  NUMBER: 12,
+  STREET: 'N ALDER ST',
+  UNIT: '',
+  CITY: 'HARTFORD',
+  DISTRICT: '',
+  REGION: 'CT',
+  POSTCODE: '06106',
+  ...overrides,
+});
+
+async function geocodingCompany(t) {
+  const company = await importingCompany(t);
+  const addPoints = async (rows, options) =>
+    loadPoints(company.context, company.company.id, await company.write(rows), options);
+  async function locate(address, overrides) {
+    const addresses = [{ line1: '12 North Alder Street', ...HARTFORD, ...address }];
+    return (await company.addJob({ addresses, ...overrides })).addresses[0];
+  }
+  const retry = () => retryFailedAddresses(company.context, company.company.id);
+  return { ...company, addPoints, locate, retry };
+}
+
+test('an address takes its own coordinates, else a point, else only an area', async (t) => {
+  const { addPoints, locate } = await geocodingCompany(t);
+  await addPoints([pointRow()]);
+  const summary = ({ lat, geocodeStatus, area }) => [lat, geocodeStatus, area?.lat.toFixed(1)];
+
+  assert.deepEqual(summary(await locate({ lat: 41.7, lng: -72.7 })), [41.7, 'ok', undefined]);
+  assert.deepEqual(summary(await locate()), [41.75, 'ok', undefined]);
+  assert.deepEqual(summary(await locate({ line1: 'PO Box 12' })), [null, 'failed', '41.7']);
+  assert.deepEqual(summary(await locate({ postalCode: '00000' })), [null, 'failed', undefined]);
+});
+
+test("one company's points never locate another's addresses", async (t) => {
+  const { addPoints, locate, addCompany, retry } = await geocodingCompany(t);
+  const rival = await addCompany({ name: 'Rival Process' });
+  await addPoints([pointRow()]);
+  assert.equal((await locate({}, { companyId: rival.id })).geocodeStatus, 'failed');
+  assert.deepEqual(await retry(), { tried: 0, located: 0 });
+});
+
+test('new points locate failed addresses, and phones hear of it by sync', async (t) => {
+  const { addPoints, locate, retry, pull, server } = await geocodingCompany(t);
+  const { id } = await locate();
+  await locate({ line1: '1 Nowhere Road' });
+  const { cursor } = await pull(server);
+
+  await addPoints([pointRow()]);
+  assert.deepEqual(await retry(), { tried: 2, located: 1 });
+  const { jobs } = await pull(server, cursor);
+  assert.deepEqual(
+    jobs.map(({ addresses: [address] }) => [address.id, address.lat, address.area]),
+    [[id, 41.75, null]],
+  );
+});
+
+test('a withheld house fails, though its neighbours and its South twin are there', async (t) => {
+  const { addPoints, load, retry, context } = await geocodingCompany(t);
+  const houses = Array.from({ length: 700 }, (_, index) => 10 * (index + 1));
+  const latitudeOf = (house) => (house % 100 === 0 ? null : 41 + house / 10_000);
+  await load(
+    houses.map((house) =>
+      jobRow({ number: house, address: `${house} North Alder Street`, lat: '', lng: '' }),
+    ),
+  );
+  await addPoints(
+    houses.flatMap((house) => [
+      ...(latitudeOf(house) ? [pointRow({ NUMBER: house, LAT: latitudeOf(house) })] : []),
+      pointRow({ NUMBER: house + 2, LAT: 40 }),
+      pointRow({ NUMBER: house, STREET: 'S ALDER ST', LAT: 40 }),
+    ]),
+  );
+
+  assert.deepEqual(await retry(), { tried: 700, located: 630 });
+  for (const { line1, lat } of await context.db.selectFrom('addresses').selectAll().execute()) {
+    assert.equal(lat, latitudeOf(parseInt(line1, 10)), line1);
+  }
+});
+
+test('unusable rows are counted by their reason, and a file of nothing else is refused', async (t) => {
+  const { addPoints } = await geocodingCompany(t);
+  const rows = [{}, { NUMBER: '' }, { NUMBER: '' }, { LAT: 4_623_001 }, { CITY: '', POSTCODE: '' }];
+  assert.deepEqual(await addPoints(rows.map(pointRow)), {
+    loaded: 1,
+    skipped: [
+      { reason: 'no house number or no street', rows: 2, firstRow: 3 },
+      { reason: 'no latitude and longitude in degrees', rows: 1, firstRow: 5 },
+      { reason: 'neither a city nor a ZIP code', rows: 1, firstRow: 6 },
+    ],
+  });
+  await assert.rejects(addPoints([pointRow({ LON: '' })]), /no usable address point. Row 2/);
+});
+
+test('loading twice is harmless, and replacing forgets the earlier points', async (t) => {
+  const { addPoints, locate } = await geocodingCompany(t);
+  await addPoints([pointRow()]);
+  await addPoints([pointRow()]);
+  await assert.rejects(addPoints([pointRow({ LON: '' })], { replace: true }));
+  assert.equal((await locate()).lat, 41.75);
+
+  await addPoints([pointRow({ LAT: 41.76 })], { replace: true });
+  assert.equal((await locate()).lat, 41.76);
+});

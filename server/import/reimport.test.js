@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { removeUser } from '../accounts/users.js';
+import { runPsj } from '../cli/testing/psj.js';
+import { importingCompany } from './testing/company.js';
+import { jobRow } from './testing/jobsFile.js';
+
+/** A company with one imported job, assigned to its server. */
+async function withImportedJob(t, overrides) {
+  const company = await importingCompany(t);
+  const row = jobRow({ assignee_email: company.server.email, ...overrides });
+  await company.load([row]);
+  const [job] = await company.jobs();
+  async function reimport(changes) {
+    const result = await company.load([{ ...row, ...changes }]);
+    return { result, ...(await company.getJob(job)) };
+  }
+  return { ...company, row, job, reimport };
+}
+
+test('the same file again sends phones nothing, and a changed one updates by number', async (t) => {
+  const { pull, server, reimport, job } = await withImportedJob(t);
+  const { cursor } = await pull(server);
+  await reimport();
+  assert.deepEqual((await pull(server, cursor)).jobs, []);
+
+  await reimport({ due_date: '4/1/2031', instructions: '' });
+  const { jobs } = await pull(server, cursor);
+  assert.deepEqual(
+    jobs.map(({ id, dueDate, instructions }) => [id, dueDate, instructions]),
+    [[job.id, '2031-04-01', '']],
+  );
+});
+
+test('a column that the file lacks leaves its field alone', async (t) => {
+  const { row, load, job, getJob } = await withImportedJob(t);
+  const { description, status, client_email, client_phone, assignee_email, ...fewer } = row;
+  await load([fewer]);
+  assert.deepEqual(await getJob(job), job);
+});
+
+test('a job served in the field stays served, whatever the file says', async (t) => {
+  const { server, job, addAttempt, reimport } = await withImportedJob(t);
+  await addAttempt(server, job, { outcome: 'served', personServed: 'María Núñez' });
+  for (const status of ['pending', 'in progress', 'canceled']) {
+    const after = await reimport({ status });
+    assert.deepEqual([after.status, after.attemptCount, after.result.kept], ['served', 1, 1]);
+  }
+});
+
+test('the file can close an attempted job, and correct its own mistake on an untouched one', async (t) => {
+  const { server, job, addAttempt, reimport } = await withImportedJob(t, { status: 'served' });
+  assert.equal((await reimport({ status: 'pending' })).status, 'pending');
+  await addAttempt(server, job);
+  assert.equal((await reimport({ status: 'pending' })).status, 'in_progress');
+  assert.equal((await reimport({ status: 'non-served' })).status, 'non_served');
+});
+
+test('what an admin set in the app holds until the file says something new', async (t) => {
+  const { admin, job, editJob, addUser, reimport } = await withImportedJob(t);
+  await editJob(job, { assigneeId: admin.id, status: 'canceled' });
+  const same = await reimport();
+  assert.deepEqual([same.assigneeId, same.status], [admin.id, 'canceled']);
+
+  const colleague = await addUser({ displayName: 'Jo Park' });
+  assert.equal((await reimport({ assignee_email: 'jo park' })).assigneeId, colleague.id);
+});
+
+test('a file may go on naming a user who has been removed', async (t) => {
+  const { context, server, reimport } = await withImportedJob(t);
+  await removeUser(context, server);
+  assert.equal((await reimport()).assigneeId, null);
+});
+
+test('an attempt made offline lands on its door after the file changed the address', async (t) => {
+  const { server, job, addAttempt, reimport } = await withImportedJob(t);
+  const moved = await reimport({ address: '99 Cedar Road' });
+  assert.equal(moved.addresses[0].line1, '99 Cedar Road');
+  assert.equal((await addAttempt(server, job)).address.line1, '12 Alder Street');
+});
+
+test('attempts that arrive while psj import runs are all kept', async (t) => {
+  const { context, server, row, job, write, addAttempt, getJob } = await withImportedJob(t);
+  const others = Array.from({ length: 3000 }, (_, index) => jobRow({ number: `J${index}` }));
+  const file = await write([{ ...row, due_date: '2031-04-01' }, ...others]);
+
+  let ended;
+  runPsj(['import', file], { env: { PSJ_DATA: context.settings.dataFolder } }).then(
+    (result) => (ended = result),
+  );
+  const sent = [];
+  while (!ended) sent.push((await addAttempt(server, job)).id);
+
+  assert.match(ended.stdout, /3,000 new, 1 updated/);
+  const { attempts, status, dueDate } = await getJob(job);
+  assert.deepEqual(attempts.map(({ id }) => id).sort(), sent.sort());
+  assert.deepEqual([status, dueDate], ['in_progress', '2031-04-01']);
+});
