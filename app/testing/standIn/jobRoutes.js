@@ -20,7 +20,7 @@ export function jobRoutes({ company, users, jobs, history, jobFor, changeJob }) 
   }
 
   function patchJob({ user, body: { version, ...changes } }, id) {
-    if (user.role !== 'admin') throw new Refusal(403, 'admin_only');
+    if (user.role !== 'admin') throw new Refusal(403, 'admins_only');
     const job = jobFor(user, id);
     if (version !== job.version) throw new Refusal(409, 'version_conflict', { job });
     return changeJob(id, changes);

@@ -12,7 +12,7 @@ export function officeRoutes({ offers, files, once, jobFor, addJob }) {
   const signatures = new Map();
 
   function offersFor(user) {
-    if (user.role !== 'admin') throw new Refusal(403, 'admin_only');
+    if (user.role !== 'admin') throw new Refusal(403, 'admins_only');
     const today = localDay(Date.now());
     return [...offers.values()].map((offer) => ({ ...offer, state: offerState(offer, today) }));
   }

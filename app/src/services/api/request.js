@@ -32,10 +32,11 @@ function contentOf(response) {
 }
 
 /** Returns a function that takes an axios config and gives the reply's JSON or bytes. */
-export function createRequest({ backendUrl, adapter, clock, token, onDenied }) {
+export function createRequest({ backendUrl, adapter, clock, token, signal, onDenied }) {
   const http = axios.create({
     baseURL: backendUrl,
     adapter,
+    signal,
     timeout: JSON_TIMEOUT_MS,
     responseType: 'text',
     validateStatus: null,

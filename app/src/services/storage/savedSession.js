@@ -35,9 +35,12 @@ export function openSavedSession(platform) {
 
     clear: ({ token, profile }) =>
       inTurn(async () => {
-        // Another browser tab may have signed in since.
-        if (decode(await secret.get())?.token === token) await secret.remove();
-        await storageOf(profile.user.id).cache.clear();
+        try {
+          // Another browser tab may have signed in since.
+          if (decode(await secret.get())?.token === token) await secret.remove();
+        } finally {
+          await storageOf(profile.user.id).cache.clear();
+        }
       }).catch(ignoreFailure),
   };
 }

@@ -12,11 +12,11 @@ import { createSyncLoop } from './syncLoop.js';
  * theirs can be shown to, or sent as, the next user.
  */
 export function openAccount({ platform, token, user, report, onDenied, onFullPull }) {
-  let open = true;
+  const closing = new AbortController();
   let puller;
-  const tell = (subject, state) => open && report[subject](state);
+  const tell = (subject, state) => !closing.signal.aborted && report[subject](state);
 
-  const api = createApi({ ...platform, token, onDenied });
+  const api = createApi({ ...platform, token, signal: closing.signal, onDenied });
   const storage = openAccountStorage(platform, user.id, () => queue.forgetAllSynced());
   const { kept, cache } = storage;
   const jobCache = createJobCache({ cache, newId: platform.newId });
@@ -85,7 +85,7 @@ export function openAccount({ platform, token, user, report, onDenied, onFullPul
       loop.start();
     },
     close() {
-      open = false;
+      closing.abort();
       loop.stop();
       queue.stop();
       storage.close();

@@ -119,7 +119,9 @@ export function createSession(platform, report) {
 
     async signOut() {
       if (!current) return;
-      current.account.api.signOut().catch(ignoreFailure);
+      createApi({ ...platform, token: current.token })
+        .signOut()
+        .catch(ignoreFailure);
       await leave();
     },
   };

@@ -5,7 +5,7 @@ const PULL_EVERY_MS = MINUTE_MS;
 /** Decides when to sync: on demand, every minute, on reconnecting and on coming to the front. */
 export function createSyncLoop({ platform, pull, sendNow, report }) {
   let running = false;
-  let unreachable = false;
+  let failing = false;
   let latest = Promise.resolve();
   let waiting = null;
   let cancelTimer;
@@ -20,12 +20,12 @@ export function createSyncLoop({ platform, pull, sendNow, report }) {
       const { lastSyncAt, storageError } = await pull();
       report({ syncing: false, online: true, firstSync: false, lastSyncAt, error: storageError });
       // The signal can come back with no word from the system, as behind a captive portal.
-      if (unreachable) sendNow();
-      unreachable = false;
+      if (failing) sendNow();
+      failing = false;
       return { error: null };
     } catch (error) {
-      unreachable = error.status === 0;
-      report({ syncing: false, online: !unreachable, error });
+      failing = true;
+      report({ syncing: false, online: error.status !== 0, error });
       return { error };
     } finally {
       if (running) cancelTimer = platform.clock.after(PULL_EVERY_MS, pullSoon);

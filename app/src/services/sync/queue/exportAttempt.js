@@ -20,9 +20,9 @@ export async function exportAttempt(attempt, { kept, sha256 }) {
   const { uploaded, onlyNotesUnsent, ...facts } = attempt;
   entries['attempt.json'] = strToU8(JSON.stringify({ ...facts, photos }, null, 2));
 
-  const label = `${attempt.job.number} ${attempt.attemptedAt.slice(0, 16)}`;
+  const label = `attempt ${attempt.job.number.slice(0, 60)} ${attempt.attemptedAt.slice(0, 16)}`;
   return {
-    fileName: `attempt-${label.replace(/[^a-z0-9]+/gi, '-').slice(-80)}.zip`,
+    fileName: `${label.replace(/[^a-z0-9]+/gi, '-')}.zip`,
     mimeType: 'application/zip',
     bytes: zipSync(entries, { level: 0 }),
   };

@@ -43,11 +43,10 @@ export function createItemStore({ kept, onChange }) {
   async function storedIds() {
     const keys = (await kept.keys(KEY_PREFIX).catch(ignoreFailure)) ?? [];
     const copies = (await kept.files.list(COPIES).catch(ignoreFailure)) ?? [];
-    const copied = new Set(copies.map((name) => name.replace(/\.json$/, '')));
-    return {
-      ids: new Set([...keys.map((key) => key.slice(KEY_PREFIX.length)), ...copied]),
-      copied,
-    };
+    return new Set([
+      ...keys.map((key) => key.slice(KEY_PREFIX.length)),
+      ...copies.map((name) => name.replace(/\.json$/, '')),
+    ]);
   }
 
   return {
@@ -58,12 +57,12 @@ export function createItemStore({ kept, onChange }) {
     /** Takes in what storage holds and memory doesn't: at the start, or from another tab. */
     load: () =>
       inTurn(async () => {
-        const { ids, copied } = await storedIds();
-        const unknown = [...ids].filter((id) => !items.has(id));
+        const unknown = [...(await storedIds())].filter((id) => !items.has(id));
         const found = (await Promise.all(unknown.map(read))).filter(Boolean);
         found.forEach(hold);
         if (found.length > 0) onChange(found.map((item) => item.attempt.id));
-        for (const item of found) if (!copied.has(item.id)) await writeCopy(item);
+        // The last run may have ended between an item's write and its copy's.
+        for (const item of found) if (item.syncedAt === null) await writeCopy(item);
       }),
 
     /**

@@ -1,5 +1,6 @@
 import { verifyAttempt } from '../../../../../domain/attempts/verification.js';
 import { localStamp } from '../../../../../domain/dates.js';
+import { hasCoordinates } from '../../../../../domain/geo/distance.js';
 import { attemptSchema, noteEditSchema } from '../../../../../domain/schemas/attempt.js';
 
 // An item is one request that must reach the backend: an attempt, or one edit of its notes.
@@ -13,14 +14,12 @@ export const photoName = (attemptId, photoId) => `${attemptFolder(attemptId)}/${
 const labelOf = ({ id, number, recipientName }) => ({ id, number, recipientName });
 const timeOf = (stamp) => (stamp ? Date.parse(stamp) : 0);
 
-const withFix = ({ id, capturedAt }, fix) => ({
-  id,
-  capturedAt,
-  lat: fix?.lat ?? null,
-  lng: fix?.lng ?? null,
-  accuracyM: Number.isFinite(fix?.accuracyM) ? fix.accuracyM : null,
-  mocked: fix?.mocked === true,
-});
+// A broken fix counts as none, so that it can never stop a save.
+function withFix({ id, capturedAt }, fix) {
+  const { lat = null, lng = null, accuracyM, mocked } = hasCoordinates(fix) ? fix : {};
+  const accuracy = Number.isFinite(accuracyM) ? accuracyM : null;
+  return { id, capturedAt, lat, lng, accuracyM: accuracy, mocked: mocked === true };
+}
 
 // The attempt takes the time and fix of its earliest photo.
 function factsOf(fields, photos, shown) {
@@ -68,11 +67,12 @@ export function sealedItem(item, { fixes = {}, locationIssue = item.body.locatio
   };
 }
 
-/** `previous` is the attempt as last edited. The new edit is dated after it, whatever the clock. */
-export function notesItem({ id, job, previous, notes }, now) {
-  const editedAt = localStamp(Math.max(now, timeOf(previous.notesEditedAt) + 1));
+/** `own` is the queue's copy of the attempt, if any. An edit is dated after all earlier ones. */
+export function notesItem({ id, job, shown, own, notes }, now) {
+  const lastEdit = Math.max(timeOf(shown.notesEditedAt), timeOf(own?.notesEditedAt));
+  const editedAt = localStamp(Math.max(now, lastEdit + 1));
   const body = noteEditSchema.validateSync({ id, notes, editedAt });
-  const { photos = [], job: _job, ...attempt } = previous;
+  const { photos = [], job: _job, ...attempt } = shown;
   const facts = { body, photos, attempt };
   return { kind: 'notes', id, job: labelOf(job), savedAt: now, sealed: true, ...facts, ...UNSENT };
 }

@@ -56,11 +56,9 @@ export function createQueue({ platform, api, kept, currentUser, findJob, onChang
       throw new Error(t('sync.notesLocked'));
     const id = newId();
     const job = find(attempt.id)?.job ?? findJob(attempt.jobId);
-    await store.commit(id, () => {
-      const own = find(attempt.id);
-      const previous = own?.notesEditedAt && own.syncState !== 'synced' ? own : attempt;
-      return notesItem({ id, job, previous, notes }, clock.now());
-    });
+    await store.commit(id, () =>
+      notesItem({ id, job, shown: attempt, own: find(attempt.id), notes }, clock.now()),
+    );
     dispatcher.wake(attempt.id);
   }
 

@@ -56,6 +56,8 @@ export function createItemSender({ api, kept, store, clock }) {
           : await api.editNotes(item.attempt.id, item.body);
       outcome = { attempt, syncedAt: clock.now() };
     } catch (error) {
+      // A full pull has just lined this edit up again, behind the attempt that the backend lacked.
+      if (item.kind === 'notes' && store.get(item.id) !== item) return;
       outcome = { refusal: await refusalOf(item, error) };
     }
     await store.advance(item.id, outcome);

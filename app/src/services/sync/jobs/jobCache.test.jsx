@@ -1,0 +1,47 @@
+import { fakeAsyncStorage } from '@react-native-async-storage/async-storage';
+import { generateJobs } from '../../../../../server/demo/generateJobs.js';
+import appConfig from '../../../../app.config.js';
+import { newId } from '../../device/ids.js';
+import { openArea } from '../../storage/area.js';
+import { keyValue } from '../../storage/keyValue.js';
+import { createJobCache } from './jobCache.js';
+
+const [, { megabytes }] = appConfig.plugins.find(([name]) => name.includes('withLargerStorage'));
+
+const openCache = () => createJobCache({ cache: openArea({ keyValue }, 'cache'), newId });
+
+async function stored(jobs) {
+  const jobCache = openCache();
+  jobCache.apply({ jobs, removedIds: [] });
+  await jobCache.store({ cursor: 'first' });
+  return jobCache;
+}
+
+beforeEach(() => {
+  fakeAsyncStorage.reset();
+  fakeAsyncStorage.capacityBytes = megabytes * 1024 * 1024;
+});
+
+test('10,000 jobs load under Android’s limits, and one change rewrites under 2%', async () => {
+  const jobs = generateJobs({ count: 10_000 });
+  const jobCache = await stored(jobs);
+  const before = new Map(fakeAsyncStorage.rows);
+  const renamed = { ...jobs[4321], recipientName: 'Renamed' };
+  jobCache.apply({ jobs: [renamed], removedIds: [] });
+  await jobCache.store({ cursor: 'second' });
+
+  const rewritten = [...fakeAsyncStorage.rows].filter(([key, text]) => before.get(key) !== text);
+  expect(rewritten.join().length).toBeLessThan(0.02 * fakeAsyncStorage.usedBytes());
+  const loaded = await openCache().load();
+  expect([loaded.jobs.length, loaded.position.cursor]).toEqual([10_000, 'second']);
+  expect(loaded.jobs[4321]).toEqual(renamed);
+});
+
+test('jobs with the longest texts never make a row that Android cannot read', async () => {
+  const longest = '漢'.repeat(10_000);
+  const texts = { description: longest, instructions: longest, caseTitle: longest };
+  await stored(generateJobs({ count: 120 }).map((job) => ({ ...job, ...texts })));
+  const { jobs, position } = await openCache().load();
+  expect([new Set(jobs.map(({ id }) => id)).size, jobs.length]).toEqual([120, 120]);
+  expect(position.cursor).toBe('first');
+});

@@ -1,0 +1,12 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { simulate } from '../../../testing/simulation/simulate.js';
+
+const seed = Number(process.env.SEED ?? 1);
+const schedules = Number(process.env.SCHEDULES ?? 100);
+
+test('whatever goes wrong, a saved attempt arrives once or is visibly refused', async (t) => {
+  const tally = await simulate({ seed, schedules });
+  t.diagnostic(JSON.stringify(tally));
+  assert.ok(tally.delivered > tally.schedules && tally.edits > 0, 'the schedules do real work');
+});

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { mayEditNotes } from '../../../domain/attempts/noteWindow.js';
+import { ApiError } from '../../src/services/api/ApiError.js';
+import { StorageFullError } from '../../src/services/storage/errors.js';
+
+const AT_THE_DOOR = { lat: 37.7589, lng: -122.4148, accuracyM: 8, mocked: false };
+
+const nth = (list, index) => list[index % list.length];
+
+const expecting = (type) => (error) => {
+  if (!(error instanceof type)) throw error;
+};
+
+async function save({ saved, rejected }, phone, event) {
+  const { account, user, jobs } = phone.state;
+  const job = nth(jobs, event.job);
+  if (!job) return;
+  const input = await phone.photograph(job, {
+    photos: event.photos,
+    outcome: event.served ? 'served' : 'not_served',
+    personServed: 'Maria Núñez',
+    notifyClient: event.notifyClient,
+    sealed: !event.sealLater,
+  });
+  const taps = event.doubleTap ? [input, input] : [input];
+  const results = await Promise.allSettled(taps.map(account.queue.save));
+  if (results.every(({ status }) => status === 'rejected')) {
+    rejected.push(input);
+    throw results[0].reason;
+  }
+  saved.push({ ...input, phone, user });
+  await account.queue.seal(input.id, { fixes: { [input.photos[0].id]: AT_THE_DOOR } });
+}
+
+async function editNotes({ edits }, phone, event) {
+  const { account, user, jobs } = phone.state;
+  const editable = jobs
+    .flatMap(({ attempts }) => attempts)
+    .filter((attempt) => mayEditNotes(attempt, user.id, phone.clock.now()));
+  const attempt = nth(editable, event.attempt);
+  if (!attempt) return;
+  const notes = randomUUID();
+  await account.queue.editNotes(attempt, notes);
+  edits.push({ attemptId: attempt.id, notes, phone, user });
+}
+
+/** What each kind of event does. What a user begins goes on while later events happen. */
+export const EVENTS = {
+  save: (world, phone, event) =>
+    world.begin(save(world, phone, event).catch(expecting(StorageFullError))),
+  editNotes: (world, phone, event) =>
+    world.begin(editNotes(world, phone, event).catch(expecting(StorageFullError))),
+  signOut: (world, phone) => world.begin(phone.session.signOut()),
+  async signIn(world, phone, event) {
+    if (phone.state.phase !== 'signedOut') return;
+    const grant = await world.backend.grantFor(world.users[event.user]);
+    world.begin(phone.session.completeSignIn(grant).catch(expecting(ApiError)));
+  },
+  foreground: (_world, phone) => phone.foreground(),
+
+  kill: (_world, phone) => phone.restart(),
+  // With the disk full an item may have no copy, and nothing can make up for both faults at once.
+  resetAsyncStorage(_world, phone) {
+    if (!phone.wasFull) phone.disk.values.clear();
+    phone.restart();
+  },
+  fillStorage(_world, phone, { freeBytes }) {
+    phone.wasFull = true;
+    phone.disk.capacity = phone.disk.usedBytes() + freeBytes;
+  },
+  freeStorage(_world, phone) {
+    phone.disk.capacity = Infinity;
+  },
+  jumpClock: (_world, phone, { by }) => phone.clock.jump(by),
+  wait: ({ scheduler }, phone, { duration, steps }) =>
+    phone.clock.pass(duration, () => scheduler.steps(steps)),
+
+  fault: (_world, phone, { fault, ...when }) => phone.link.fail(fault, when),
+  connection: (_world, phone, { connected }) => phone.setOnline(connected),
+
+  reassign: ({ backend, jobs, users }, _phone, event) =>
+    backend.editJob(nth(jobs, event.job), { assigneeId: users[event.user]?.id ?? null }),
+  cancel: ({ backend, jobs }, _phone, event) =>
+    backend.editJob(nth(jobs, event.job), { status: 'canceled' }),
+};

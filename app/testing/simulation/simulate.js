@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+import { createRandom } from '../../../server/demo/random.js';
+import { seedCompany } from '../../../server/testing/backend.js';
+import { startBackendForPhones } from '../nodePhone/backend.js';
+import { createPhone } from '../nodePhone/phone.js';
+import { createScheduler } from '../nodePhone/scheduler.js';
+import { EVENTS } from './events.js';
+import { JOB_COUNT, schedules } from './schedule.js';
+import { verify } from './verify.js';
+
+async function createWorld(shared, { secondRole, order }, tally) {
+  const backend = { ...shared, ...(await seedCompany(shared.context)) };
+  const users = [backend.server, secondRole === 'admin' ? backend.admin : await backend.addUser()];
+  const jobs = [];
+  for (let made = 0; made < JOB_COUNT; made++) {
+    jobs.push(await backend.addJob({ assigneeId: users[made % 2].id }));
+  }
+
+  const random = createRandom(order);
+  const scheduler = createScheduler((count) => random.between(0, count - 1));
+  const errors = [];
+  const phones = users.map(() => createPhone({ backend, gate: scheduler.gate }));
+  for (const [index, phone] of phones.entries()) {
+    await scheduler.finish(phone.session.completeSignIn(await backend.grantFor(users[index])));
+    phone.onState = ({ attempts, user }) => {
+      if (attempts.some(({ serverId }) => serverId !== user?.id)) {
+        errors.push(new Error('One user was shown the attempt of another.'));
+      }
+    };
+  }
+
+  const begin = (work) => void work.catch((error) => errors.push(error));
+  const seen = { saved: [], rejected: [], edits: [] };
+  return { backend, users, jobs, phones, scheduler, errors, begin, tally, ...seen };
+}
+
+async function play(shared, schedule, tally) {
+  const world = await createWorld(shared, schedule, tally);
+  for (const event of schedule.events) {
+    await EVENTS[event.kind](world, world.phones[event.phone], event);
+    await world.scheduler.steps(event.steps);
+  }
+  await verify(world);
+  if (world.errors.length > 0) throw world.errors[0];
+  tally.schedules += 1;
+}
+
+/** Plays seeded schedules on two phones against the real backend, and counts what it checked. */
+export async function simulate({ seed, schedules: numRuns }) {
+  const backend = await startBackendForPhones();
+  const tally = { schedules: 0, delivered: 0, refused: 0, edits: 0 };
+  try {
+    const property = fc.asyncProperty(schedules, (schedule) => play(backend, schedule, tally));
+    await fc.assert(property, { seed, numRuns, includeErrorInReport: true });
+    return tally;
+  } finally {
+    await backend.stop();
+  }
+}
