@@ -59,7 +59,7 @@ export function firstView(pins, size) {
 
 /** Frames a cluster's pins, always closer than before. */
 export const zoomInto = (cluster, camera, size) =>
-  frame(cluster.pins, size, {
+  frame([...cluster.eachPin()], size, {
     minZoom: Math.min(zoomLevel(camera.zoom) + 1, MAX_ZOOM),
     maxZoom: MAX_ZOOM,
   });

@@ -1,3 +1,4 @@
+import { JOB_STATUSES } from '../jobs/status.js';
 import { MARKER_SPACING_PX } from './grid.js';
 import { worldPixels } from './projection.js';
 
@@ -13,41 +14,58 @@ function rankOf({ count, column, row }) {
   return sizeClass * 4 + (column & 1) * 2 + (row & 1);
 }
 
-/** Returns `cells`, row by row with holes, and `cellOfPin`, with holes for far pins. */
+const emptyCell = (slot, column, row) => ({
+  count: 0,
+  sumX: 0,
+  sumY: 0,
+  last: -1,
+  // Jobs with one address are counted as they come. The pins of others wait in `repeatable`,
+  // since two of them may end in one marker.
+  tally: JOB_STATUSES.map(() => 0),
+  repeatable: [],
+  host: null,
+  slot,
+  column,
+  row,
+});
+
+/**
+ * The only pass over all the pins. Gives the `cells` row by row, null where empty. A cell's pins
+ * are a chain of indexes, from its `last` through `earlier`, which is cheaper than a list each.
+ */
 function fillCells(pins, { side, left, top, columns, rows }) {
   const cells = new Array(columns * rows).fill(null);
-  const cellOfPin = new Array(pins.length).fill(null);
-  for (let index = 0; index < pins.length; index += 1) {
-    const { x, y } = pins[index];
+  const earlier = new Int32Array(pins.length);
+  for (let index = 0, { length } = pins; index < length; index += 1) {
+    const pin = pins[index];
+    const { x, y } = pin;
     const across = ((x / side) | 0) - left;
     const down = ((y / side) | 0) - top;
     if (across < 0 || across >= columns || down < 0 || down >= rows) continue;
     const slot = down * columns + across;
-    let cell = cells[slot];
-    if (cell === null) {
-      const [column, row] = [left + across, top + down];
-      cell = { slot, column, row, count: 0, sumX: 0, sumY: 0, host: null, group: null };
-      cells[slot] = cell;
-    }
+    const cell = (cells[slot] ??= emptyCell(slot, left + across, top + down));
+    earlier[index] = cell.last;
+    cell.last = index;
     cell.count += 1;
     cell.sumX += x;
     cell.sumY += y;
-    cellOfPin[index] = cell;
+    if (pin.sole) cell.tally[pin.statusIndex] += 1;
+    else cell.repeatable.push(pin);
   }
-  return { cells, cellOfPin };
+  return { cells, earlier };
 }
 
 const gapBetween = (a, b) =>
   Math.hypot(a.sumX / a.count - b.sumX / b.count, a.sumY / a.count - b.sumY / b.count);
 
 /**
- * Groups the pins of a view, as `{ key, x, y, pins }`. No two groups stand closer than
- * MARKER_SPACING_PX, and each keeps its pins in their given order.
+ * Groups the pins of a view, as `{ key, x, y, cells, eachPin() }`. No two groups stand closer than
+ * MARKER_SPACING_PX.
  */
 export function groupPins(pins, grid) {
   const columns = grid.columns + 2 * MARGIN;
   const rows = grid.rows + 2 * MARGIN;
-  const { cells, cellOfPin } = fillCells(pins, {
+  const { cells, earlier } = fillCells(pins, {
     side: grid.side,
     left: grid.left - MARGIN,
     top: grid.top - MARGIN,
@@ -81,23 +99,29 @@ export function groupPins(pins, grid) {
     return host;
   }
 
+  function* pinsIn(members) {
+    for (const { last } of members) {
+      for (let index = last; index >= 0; index = earlier[index]) yield pins[index];
+    }
+  }
+
   const groups = [];
   for (let down = MARGIN; down < rows - MARGIN; down += 1) {
     for (let across = MARGIN; across < columns - MARGIN; across += 1) {
       const cell = cells[down * columns + across];
       if (cell === null || hostOf(cell) !== cell) continue;
-      const key = `${grid.level}/${cell.column}/${cell.row}`;
-      cell.group = { key, x: cell.sumX / cell.count, y: cell.sumY / cell.count, pins: [] };
-      groups.push(cell.group);
-      for (const step of neighbours) {
-        const other = cells[cell.slot + step];
-        if (other !== null && hostOf(other) === cell) other.group = cell.group;
-      }
+      const guests = neighbours
+        .map((step) => cells[cell.slot + step])
+        .filter((other) => other !== null && hostOf(other) === cell);
+      const members = [cell, ...guests];
+      groups.push({
+        key: `${grid.level}/${cell.column}/${cell.row}`,
+        x: cell.sumX / cell.count,
+        y: cell.sumY / cell.count,
+        cells: members,
+        eachPin: () => pinsIn(members),
+      });
     }
-  }
-
-  for (let index = 0; index < pins.length; index += 1) {
-    cellOfPin[index]?.group?.pins.push(pins[index]);
   }
   return groups;
 }

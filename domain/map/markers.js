@@ -6,47 +6,45 @@ import { unproject, worldMetres } from './projection.js';
 // Sources put the doors of one building a few metres apart.
 const ONE_BUILDING_M = 8;
 
-const NO_JOBS = Object.fromEntries(JOB_STATUSES.map((status) => [status, 0]));
-
-/** Counts jobs, not pins: two addresses of one job may share a marker. */
-function tally(pins) {
-  const mix = { ...NO_JOBS };
+/** Counts jobs, not pins. */
+function countJobs(cells) {
+  const mix = {};
   let count = 0;
-  let previous = null;
-  for (let index = 0; index < pins.length; index += 1) {
-    const pin = pins[index];
-    if (pin.job === previous) continue;
-    previous = pin.job;
-    mix[pin.status] += 1;
-    count += 1;
-  }
-  return { count, mix };
+  const repeatable = new Set();
+  cells.forEach((cell) => cell.repeatable.forEach((pin) => repeatable.add(pin.job)));
+  JOB_STATUSES.forEach((status, index) => {
+    mix[status] = cells.reduce((sum, cell) => sum + cell.tally[index], 0);
+    count += mix[status];
+  });
+  repeatable.forEach((job) => (mix[job.status] += 1));
+  return { mix, count: count + repeatable.size };
 }
 
-function isOneBuilding({ x, y, pins }, lat) {
+function isOneBuilding({ x, y, eachPin }, lat) {
   const reach = ONE_BUILDING_M / worldMetres(lat);
-  return pins.every((pin) => Math.hypot(pin.x - x, pin.y - y) <= reach);
+  for (const pin of eachPin()) if (Math.hypot(pin.x - x, pin.y - y) > reach) return false;
+  return true;
 }
 
 function toMarker(group, level) {
-  const { pins } = group;
-  const position = unproject(group);
-  const marker = { ...group, ...position, ...tally(pins), kind: 'cluster' };
+  const { key, x, y, eachPin } = group;
+  const { lat, lng } = unproject(group);
+  const { count, mix } = countJobs(group.cells);
   // At the closest zoom nothing can be split further, so every job is reached by paging.
-  if (level < MAX_ZOOM && !isOneBuilding(group, position.lat)) return marker;
-  return {
-    ...marker,
-    kind: 'pin',
-    key: pins[0].address.id,
-    status: JOB_STATUSES.find((status) => marker.mix[status] > 0),
-    approximate: pins.every((pin) => pin.approximate),
-  };
+  if (level < MAX_ZOOM && !isOneBuilding(group, lat)) {
+    return { kind: 'cluster', key, x, y, lat, lng, count, mix, eachPin };
+  }
+  const pins = [...eachPin()].reverse();
+  const status = JOB_STATUSES.find((each) => mix[each] > 0);
+  const approximate = pins.every((pin) => pin.approximate);
+  const place = { key: pins[0].address.id, pins, status, approximate };
+  return { kind: 'pin', x, y, lat, lng, count, mix, eachPin, ...place };
 }
 
 /**
- * The markers of a view: `{ key, kind, lat, lng, x, y, pins, count, mix }`, where `mix` counts
+ * The markers of a view: `{ key, kind, lat, lng, x, y, count, mix, eachPin() }`, where `mix` counts
  * jobs by status. A 'cluster' splits when zoomed into. A 'pin' is one place, and also has
- * `approximate` and the `status` that most needs a visit.
+ * `pins`, `approximate` and the `status` that most needs a visit.
  */
 export const markersOf = (pins, grid) =>
   groupPins(pins, grid).map((group) => toMarker(group, grid.level));

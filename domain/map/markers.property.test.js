@@ -61,6 +61,8 @@ const scenes = fc
 
 const check = (property, ...more) => fc.assert(fc.property(scenes, ...more, property), RUNS);
 
+const pinsIn = (marker) => [...marker.eachPin()];
+
 function isInView(point, camera, size) {
   const { x, y } = screenPosition(point, camera, size);
   return x >= 0 && x <= size.width && y >= 0 && y <= size.height;
@@ -68,7 +70,7 @@ function isInView(point, camera, size) {
 
 test('every matching address in view is in exactly one marker, and no other is in any', () => {
   check(({ camera, size, addresses, markers }) => {
-    const shown = markers.flatMap((marker) => marker.pins.map((pin) => pin.address));
+    const shown = markers.flatMap((marker) => pinsIn(marker).map((pin) => pin.address));
     const shownOnce = new Set(shown);
     assert.equal(shownOnce.size, shown.length);
     for (const each of addresses) {
@@ -94,8 +96,8 @@ test('at most 150 markers are mounted, each with its own key and its own room', 
 
 test('a marker counts each of its jobs once, by status', () => {
   check(({ markers }) => {
-    for (const { pins, count, mix } of markers) {
-      const jobs = [...new Set(pins.map((pin) => pin.job))];
+    for (const { count, mix, ...marker } of markers) {
+      const jobs = [...new Set(pinsIn(marker).map((pin) => pin.job))];
       assert.equal(count, jobs.length);
       for (const status of JOB_STATUSES) {
         assert.equal(mix[status], jobs.filter((job) => job.status === status).length);
@@ -123,11 +125,11 @@ test('panning never changes a marker that stays in view', () => {
 
 test('taps alone reach any job of any marker', () => {
   check(({ camera, size, pins, markers }, choice) => {
-    const offered = markers.flatMap((marker) => marker.pins);
+    const offered = markers.flatMap((marker) => pinsIn(marker));
     const wanted = offered[choice % offered.length];
     let [view, shown] = [camera, markers];
     while (wanted) {
-      const marker = shown.find((one) => one.pins.includes(wanted));
+      const marker = shown.find((one) => pinsIn(one).includes(wanted));
       if (marker.kind === 'pin') {
         const ofJob = wanted.job.addresses.map(({ id }) => id);
         assert.ok(selectMarker(marker).addressIds.some((id) => ofJob.includes(id)));

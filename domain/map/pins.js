@@ -1,26 +1,32 @@
 import { addressMatches } from '../filters/match.js';
 import { hasCoordinates } from '../geo/distance.js';
+import { JOB_STATUSES } from '../jobs/status.js';
 import { project } from './projection.js';
 
-// A job keeps its identity until it changes, so each address is projected once.
-const pinsByJob = new WeakMap();
+// A job keeps its identity until it changes, so each address is projected once. A job's pins are
+// chained by `next`: most jobs have one, and an array for each would double the cost of a filter.
+const firstPins = new WeakMap();
 
 function placeOf(address) {
   if (hasCoordinates(address)) return address;
   return hasCoordinates(address.area) ? address.area : null;
 }
 
-function makePins(job) {
-  const pins = [];
-  for (let index = 0; index < job.addresses.length; index += 1) {
-    const address = job.addresses[index];
+function chainPins(job) {
+  const { status, addresses } = job;
+  const statusIndex = JOB_STATUSES.indexOf(status);
+  const sole = addresses.length === 1;
+  let next = null;
+  for (let index = addresses.length - 1; index >= 0; index -= 1) {
+    const address = addresses[index];
     const place = placeOf(address);
     if (place === null) continue;
     const { x, y } = project(place);
-    pins.push({ x, y, job, address, status: job.status, approximate: place !== address });
+    const approximate = place !== address;
+    next = { x, y, statusIndex, sole, next, status, job, address, approximate };
   }
-  pinsByJob.set(job, pins);
-  return pins;
+  firstPins.set(job, next);
+  return next;
 }
 
 /** Whether a job that matches the filters has any pin under them. */
@@ -29,19 +35,19 @@ export const isOnMap = (job, filters) =>
 
 /**
  * A pin for each address that can be placed, of jobs that match the filters. An address known
- * only by its ZIP code is `approximate`. The pins of one job are neighbours in the result.
+ * only by its ZIP code is `approximate`.
  */
 export function pinsOf(jobs, filters) {
-  const result = [];
+  // Hermes overwrites an element much faster than it appends one.
+  const pins = jobs.slice();
   let count = 0;
-  for (let index = 0; index < jobs.length; index += 1) {
+  for (let index = 0, { length } = jobs; index < length; index += 1) {
     const job = jobs[index];
-    const pins = pinsByJob.get(job) ?? makePins(job);
-    // A job's only address is the one by which it matched.
-    const matched = job.addresses.length === 1;
-    for (let nth = 0; nth < pins.length; nth += 1) {
-      if (matched || addressMatches(pins[nth].address, filters)) result[count++] = pins[nth];
+    for (let pin = firstPins.get(job) ?? chainPins(job); pin !== null; pin = pin.next) {
+      // A job's sole address is the one by which it matched.
+      if (pin.sole || addressMatches(pin.address, filters)) pins[count++] = pin;
     }
   }
-  return result;
+  pins.length = count;
+  return pins;
 }

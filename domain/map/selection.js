@@ -5,8 +5,8 @@ import { compareByDue } from '../jobs/order.js';
 
 /** Selects a marker's jobs: open ones first, by due date. */
 export function selectMarker(marker) {
-  const addressIds = marker.pins
-    .filter((pin, index, pins) => pin.job !== pins[index - 1]?.job)
+  const pinByJob = new Map(marker.pins.map((pin) => [pin.job, pin]));
+  const addressIds = [...pinByJob.values()]
     .sort((a, b) => compareByDue(a.job, b.job))
     .map((pin) => pin.address.id);
   return { addressIds, currentId: addressIds[0] };
