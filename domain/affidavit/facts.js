@@ -5,9 +5,10 @@ export const JOB_FACTS = ['court', 'caseTitle', 'caseNumber', 'recipientName', '
 
 const withoutExtension = (fileName) => fileName.replace(/\.[a-z][a-z0-9]{1,3}$/i, '');
 
+// A picture attached to a job shows the person or the gate, and is not among the papers.
 const paperNames = (job) =>
   job.attachments
-    .filter(({ kind }) => kind === 'document')
+    .filter(({ kind, mimeType }) => kind === 'document' && !mimeType.startsWith('image/'))
     .map(({ fileName }) => withoutExtension(fileName))
     .join('; ');
 

@@ -96,7 +96,7 @@ export default {
     },
     warning: {
       blanks: 'Not recorded, so left blank: {{facts}}.',
-      unprintable: 'Cannot be printed, and shown as □: {{characters}}',
+      unprintable: 'Cannot be printed, so shown as boxes: {{characters}}',
       clock: 'The phone’s clock was {{error}} off for the attempt of {{time}}. Check that time.',
       signedBefore: 'You already signed an affidavit for this job. Signing adds another.',
     },

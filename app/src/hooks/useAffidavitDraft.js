@@ -11,7 +11,7 @@ import { useToday } from './useToday.js';
 const buildPdf = async (content) =>
   (await import('../services/pdf/bundledAffidavitPdf.js')).buildPdf(content);
 
-/** The `facts` that an affidavit would state, and its `draft` once the PDF is made. */
+/** The `facts` to state, and their `draft` once the PDF is made. New `content` makes a new draft. */
 export function useAffidavitDraft(job, answers) {
   const { user, company } = useSession();
   const facts = affidavitFacts({ job, user, company, answers, day: useToday() });
@@ -27,5 +27,5 @@ export function useAffidavitDraft(job, answers) {
       [content],
     ),
   );
-  return { facts, draft, error, retry };
+  return { facts, content, draft, error, retry };
 }

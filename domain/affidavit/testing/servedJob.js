@@ -46,9 +46,10 @@ export const servedJob = (overrides) => ({
   caseNumber: 'CGC-26-611482',
   caseTitle: 'O’Connor Property Management, LLC v. Nguyễn',
   attachments: [
-    { kind: 'document', fileName: 'Summons.pdf' },
-    { kind: 'photo', fileName: 'photo-1.jpg' },
-    { kind: 'document', fileName: 'Complaint.pdf' },
+    { kind: 'document', fileName: 'Summons.pdf', mimeType: 'application/pdf' },
+    { kind: 'document', fileName: 'Gate.jpg', mimeType: 'image/jpeg' },
+    { kind: 'affidavit', fileName: 'Affidavit.pdf', mimeType: 'application/pdf' },
+    { kind: 'document', fileName: 'Complaint.pdf', mimeType: 'application/pdf' },
   ],
   attempts: [attemptOf(), servingAttempt()],
   ...overrides,

@@ -10,6 +10,9 @@ import { enableZoom } from './zoom.js';
 // A page loaded from a file may not start workers, so pdf.js runs on this thread.
 globalThis.pdfjsWorker = pdfjsWorker;
 
+// A letter page at a phone's width needs two pixels to the point, whatever the screen reports.
+window.devicePixelRatio = Math.max(2, window.devicePixelRatio);
+
 // Eight megapixels a page keeps a long scan within a phone's memory.
 const MAX_CANVAS_PIXELS = 2 ** 23;
 

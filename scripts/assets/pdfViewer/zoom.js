@@ -33,6 +33,5 @@ export function enableZoom(viewer, container) {
     if (viewer.currentScaleValue === 'page-width') fit();
   });
 
-  const middle = () => [container.clientWidth / 2, container.clientHeight / 2];
-  return { fit, step: (factor) => zoomBy(factor, middle()) };
+  return { fit, step: (factor) => zoomBy(factor, [container.clientWidth / 2, 0]) };
 }

@@ -40,6 +40,8 @@ export function AffidavitForm({ job, user, answers, onSubmit }) {
             value={values[name]}
             error={errors[name]}
             autoCorrect={false}
+            multiline={name === 'papers'}
+            numberOfLines={name === 'papers' ? 3 : 1}
             onChangeText={(text) => setFieldValue(name, text)}
           />
         ))}

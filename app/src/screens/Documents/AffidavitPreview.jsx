@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { ConfirmDialog } from '../../components/molecules/ConfirmDialog';
-import { EmptyState } from '../../components/molecules/EmptyState';
 import { Notice } from '../../components/molecules/Notice';
 import { OfflineBanner } from '../../components/molecules/OfflineBanner';
 import { Screen } from '../../components/molecules/Screen';
@@ -30,7 +29,7 @@ const failureText = (error) =>
 
 export function AffidavitPreview({ job, answers, navigation, onEdit }) {
   const status = useSyncStatus();
-  const { facts, draft, error, retry } = useAffidavitDraft(job, answers);
+  const { facts, content, draft, error, retry } = useAffidavitDraft(job, answers);
   // Each holds a draft, so that nobody signs one that replaced the one they read.
   const [shown, setShown] = useState(null);
   const [confirming, setConfirming] = useState(null);
@@ -56,6 +55,7 @@ export function AffidavitPreview({ job, answers, navigation, onEdit }) {
       title={t('affidavit.title')}
       onBack={navigation.goBack}
       banner={<OfflineBanner status={status} />}
+      grouped
       scroll={false}
       buttons={[
         <Button
@@ -81,11 +81,13 @@ export function AffidavitPreview({ job, answers, navigation, onEdit }) {
           {warnings.length > 0 && <Notice tone="warning" text={warnings.join('\n')} />}
         </ScrollView>
       )}
-      {draft ? (
-        <PdfView uri={draft.uri} label={t('affidavit.preview')} onShown={() => setShown(draft)} />
-      ) : (
-        <EmptyState busy title={t('affidavit.preparing')} />
-      )}
+      <PdfView
+        key={content}
+        uri={draft?.uri}
+        label={t('affidavit.preview')}
+        busyText={t('affidavit.preparing')}
+        onShown={() => setShown(draft)}
+      />
       {confirming === draft && (
         <ConfirmDialog
           title={t('affidavit.confirm.title')}

@@ -1,3 +1,4 @@
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { t } from '../../core/i18n.js';
 
@@ -16,11 +17,15 @@ const LOOKS = {
 export function DocumentProblem({ name, onRetry }) {
   const { icon, retries } = LOOKS[name];
   return (
-    <EmptyState
-      icon={icon}
-      title={t(`documents.problem.${name}.title`)}
-      hint={t(`documents.problem.${name}.hint`)}
-      action={retries && { label: t('action.retry'), onPress: onRetry }}
-    />
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState
+        icon={icon}
+        title={t(`documents.problem.${name}.title`)}
+        hint={t(`documents.problem.${name}.hint`)}
+        action={retries && { label: t('action.retry'), onPress: onRetry }}
+      />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -12,9 +12,11 @@ import { viewerFor } from './viewerFor.js';
 
 function Content({ attachment, uri, problem, retry }) {
   if (problem) return <DocumentProblem name={problem} onRetry={retry} />;
-  if (!uri) return <EmptyState busy title={t('documents.opening')} />;
   const viewer = viewerFor(attachment.mimeType);
-  if (viewer === 'pdf') return <PdfView uri={uri} label={attachment.fileName} />;
+  const busyText = t('documents.opening');
+  if (viewer === 'pdf')
+    return <PdfView uri={uri} label={attachment.fileName} busyText={busyText} />;
+  if (!uri) return <EmptyState busy title={busyText} />;
   if (viewer === 'image') return <ImageView uri={uri} label={attachment.fileName} />;
   return <DocumentProblem name="unsupported" />;
 }
@@ -27,7 +29,7 @@ export function DocumentScreen({ navigation, route: { params } }) {
       title={document.attachment?.fileName ?? t('documents.title')}
       onBack={navigation.goBack}
       banner={<OfflineBanner status={useSyncStatus()} />}
-      scroll={!document.uri}
+      scroll={false}
       buttons={
         <Button
           icon="download"

@@ -1,7 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/molecules/EmptyState';
-import { t } from '../../core/i18n.js';
 import { colors } from '../../core/theme.js';
 import { useLoadedOnline } from '../../hooks/useLoadedOnline.js';
 import { layout } from '../../styles/layout.js';
@@ -12,23 +11,28 @@ import { locatePage, PdfFrame, readBase64 } from './PdfFrame';
 // A WebView runs each message as a script, so a large file goes in parts. A multiple of four.
 const PART_LENGTH = 2 ** 20;
 
-function PdfPages({ uri, pageUri, label, onShown, onRestart }) {
+function PdfPages({ uri, pageUri, label, busyText, onShown, onRestart }) {
   const frame = useRef(null);
+  const [ready, setReady] = useState(false);
   const [position, setPosition] = useState(null);
   const [problem, setProblem] = useState(null);
   const post = (message) => frame.current?.post(JSON.stringify(message));
 
-  async function sendDocument() {
+  const sendDocument = useEffectEvent(async () => {
     const base64 = await readBase64(uri);
     for (let start = 0; start < base64.length; start += PART_LENGTH) {
       post({ type: 'part', base64: base64.slice(start, start + PART_LENGTH) });
     }
     post({ type: 'open' });
-  }
+  });
+
+  useEffect(() => {
+    if (ready && uri) sendDocument().catch(() => setProblem('failed'));
+  }, [ready, uri]);
 
   function receive(text) {
     const message = JSON.parse(text);
-    if (message.type === 'ready') sendDocument().catch(() => setProblem('failed'));
+    if (message.type === 'ready') setReady(true);
     if (message.type === 'failed') setProblem(message.reason);
     if (message.type === 'page') {
       setPosition(message);
@@ -50,19 +54,22 @@ function PdfPages({ uri, pageUri, label, onShown, onRestart }) {
       <PageBar position={position} onZoom={(factor) => post({ type: 'zoom', factor })} />
       {!position && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
-          <EmptyState busy title={t('documents.opening')} />
+          <EmptyState busy title={busyText} />
         </View>
       )}
     </View>
   );
 }
 
-/** Shows the PDF at `uri`, and calls `onShown` once a page is drawn. */
-export function PdfView(props) {
+/**
+ * Shows one PDF, and calls `onShown` once a page is drawn. Mount it before the `uri` is known, so
+ * that pdf.js starts up while the file is being fetched or made.
+ */
+export function PdfView({ busyText, ...props }) {
   const { value: pageUri, error, retry } = useLoadedOnline(locatePage);
   if (error) return <DocumentProblem name="failed" onRetry={retry} />;
-  if (!pageUri) return <EmptyState busy title={t('documents.opening')} />;
-  return <PdfPages key={props.uri} pageUri={pageUri} onRestart={retry} {...props} />;
+  if (!pageUri) return <EmptyState busy title={busyText} />;
+  return <PdfPages pageUri={pageUri} busyText={busyText} onRestart={retry} {...props} />;
 }
 
 const styles = StyleSheet.create({ cover: { backgroundColor: colors.page } });

@@ -2,10 +2,12 @@ import canvasKit from '../../../generated/canvasKit.json';
 
 // Skia reads its engine as it is imported, and never tries again after a failed download of its own.
 export async function loadInk() {
-  const [{ LoadSkiaWeb }, wasmBinary] = await Promise.all([
+  const [{ LoadSkiaWeb }, engine] = await Promise.all([
     import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb'),
-    fetch(canvasKit.url).then((response) => response.arrayBuffer()),
+    fetch(canvasKit.url).then((response) => response.blob()),
   ]);
-  await LoadSkiaWeb({ wasmBinary });
+  const engineUrl = URL.createObjectURL(engine);
+  await LoadSkiaWeb({ locateFile: () => engineUrl });
+  URL.revokeObjectURL(engineUrl);
   return import('./skiaInk');
 }

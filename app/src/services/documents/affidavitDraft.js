@@ -27,6 +27,8 @@ export async function draftAffidavit(
 
   async function sign() {
     signedAt ??= localStamp(clock.now());
+    // The cache gives way when the phone is full.
+    if ((await cache.files.size(preview)) === null) await cache.files.write(preview, bytes);
     const fileName = safeFileName(
       t('affidavit.fileName', { number: facts.jobNumber, day: facts.day }),
     );
