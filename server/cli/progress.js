@@ -1,19 +1,24 @@
 const TERMINAL_EVERY_MS = 100;
 const LOG_EVERY_MS = 2000;
 
-export const count = (number, one, many = `${one}s`) =>
-  `${number.toLocaleString('en-US')} ${number === 1 ? one : many}`;
+export const figure = (number) => number.toLocaleString('en-US');
 
-/** Runs `work`, which reports through `show`: one changing line on a terminal, else a few lines. */
+export const count = (number, one, many = `${one}s`) =>
+  `${figure(number)} ${number === 1 ? one : many}`;
+
+/**
+ * Runs `work`, which may call `show(() => text)` as often as it likes. A terminal gets one changing
+ * line, and a log a line now and then.
+ */
 export async function withProgress(work, stream = process.stderr) {
   const clearLine = stream.isTTY ? '\r\x1b[K' : '';
   const everyMs = stream.isTTY ? TERMINAL_EVERY_MS : LOG_EVERY_MS;
   let shownAt = -Infinity;
 
-  function show(text) {
+  function show(describe) {
     if (performance.now() - shownAt < everyMs) return;
     shownAt = performance.now();
-    stream.write(stream.isTTY ? clearLine + text : `${text}\n`);
+    stream.write(stream.isTTY ? clearLine + describe() : `${describe()}\n`);
   }
 
   try {

@@ -6,7 +6,7 @@ import { openTable } from '../import/openTable.js';
 import { comparable } from './matching.js';
 
 // Each transaction is short, so that phones can upload between two of them.
-const POINTS_PER_TRANSACTION = 10_000;
+const POINTS_PER_TRANSACTION = 4000;
 
 const COLUMNS = {
   lng: ['LON', 'lng', 'long', 'longitude', 'x'],
@@ -20,21 +20,23 @@ const COLUMNS = {
 };
 
 /** A row as a point, or the reason why no address could safely match it. */
-function readPoint({ values, spills }) {
+function readPoint({ values, spills }, companyId) {
   if (spills) return { reason: 'more cells than the header' };
   if (!values.number || !values.street) return { reason: 'no house number or no street' };
   const [lat, lng] = [readDegrees(values.lat), readDegrees(values.lng)];
   if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180) || (lat === 0 && lng === 0)) {
     return { reason: 'no latitude and longitude in degrees' };
   }
-  const point = comparable(values);
-  if (!point.city && !point.postalCode) return { reason: 'neither a city nor a ZIP code' };
-  return { point: { ...point, lat, lng } };
+  const { house, unit, city, region, postalCode } = comparable(values);
+  if (!city && !postalCode) return { reason: 'neither a city nor a ZIP code' };
+  return { point: { companyId, house, unit, city, region, postalCode, lat, lng } };
 }
 
-const store = (context, points, { clearing }) =>
+const store = (context, companyId, points, { forgetOthers }) =>
   write(context, async ({ db }) => {
-    if (clearing) await db.deleteFrom('addressPoints').where('companyId', '=', clearing).execute();
+    if (forgetOthers) {
+      await db.deleteFrom('addressPoints').where('companyId', '=', companyId).execute();
+    }
     for (const batch of inBatches(points)) {
       await db
         .insertInto('addressPoints')
@@ -58,15 +60,15 @@ export async function loadPoints(context, companyId, path, { replace, onProgress
   let points = [];
 
   async function flush() {
-    await store(context, points, { clearing: replace && loaded === 0 && companyId });
+    await store(context, companyId, points, { forgetOthers: replace && loaded === 0 });
     loaded += points.length;
     points = [];
     onProgress?.({ loaded, bytesRead: table.bytesRead() });
   }
 
   for await (const row of table.rows) {
-    const { point, reason } = readPoint(row);
-    if (point) points.push({ companyId, ...point });
+    const { point, reason } = readPoint(row, companyId);
+    if (point) points.push(point);
     else if (skipped.has(reason)) skipped.get(reason).rows += 1;
     else skipped.set(reason, { reason, rows: 1, firstRow: row.row });
     if (points.length === POINTS_PER_TRANSACTION) await flush();

@@ -14,13 +14,17 @@ const ONE_BUILDING_M = 50;
 const SAME_TOWN_M = 25_000;
 
 /** An address in the spelling that points are stored in. The street leads, to keep rows together. */
-export const comparable = ({ number, street, unit, city, region, postalCode }) => ({
-  house: `${streetKey(street)}|${houseNumberKey(number)}`,
-  unit: unit ? unitKey(unit) : '',
-  city: cityKey(city ?? ''),
-  region: regionKey(region ?? ''),
-  postalCode: fiveDigitZip(postalCode ?? '') ?? '',
-});
+export function comparable({ number, street, unit, city, region, postalCode }) {
+  // Some counties file the half of "421 1/2" with the street.
+  const half = street.startsWith('1/2 ') ? ' 1/2' : '';
+  return {
+    house: `${streetKey(street.slice(half.length))}|${houseNumberKey(number + half)}`,
+    unit: unit ? unitKey(unit) : '',
+    city: cityKey(city ?? ''),
+    region: regionKey(region ?? ''),
+    postalCode: fiveDigitZip(postalCode ?? '') ?? '',
+  };
+}
 
 /** A job's address, ready to look up. Null when it names no house. */
 export function comparableAddress({ line1, line2, city, region, postalCode }) {

@@ -29,6 +29,7 @@ for (const [line1, number, street] of [
   ['4400 Road 200', '4400', 'RD 200'],
   ['12-B Alder St', '12 B', 'ALDER ST'],
   ['12½ Alder St', '12 1/2', 'ALDER ST'],
+  ['12 1/2 Alder St', '12', '1/2 ALDER ST'],
   ['37-15 82nd St', '37-15', '82 ST'],
   ['120 Alder St Apt 4', '120', 'ALDER ST'],
   ['120 Alder St, Suite B', '120', 'ALDER ST'],

@@ -1,5 +1,6 @@
 import { hasCoordinates, metresBetween } from '../../domain/geo/distance.js';
 import { LIMITS } from '../../domain/limits.js';
+import { figure } from '../cli/progress.js';
 import { zipCentre } from '../geocoding/zipCodes.js';
 import { JOB_COLUMNS } from './jobColumns.js';
 import { quote } from './problems.js';
@@ -11,8 +12,9 @@ const CONTACT_FIELDS = ['contactName', 'contactEmail', 'contactPhone'];
 
 function splitRow({ line1, line2, city, region, postalCode, lat, lng, ...job }) {
   // Office systems write 0, 0 for an address that they could not locate.
-  const place = lat === 0 && lng === 0 ? {} : { lat, lng };
-  return { job, address: { line1, line2, city, region, postalCode, ...place } };
+  const address = { line1, line2, city, region, postalCode, lat, lng };
+  if (lat === 0 && lng === 0) address.lat = address.lng = undefined;
+  return { job, address };
 }
 
 /** Whether a pin that is off the American map would be in its ZIP code, but for a common slip. */
@@ -68,15 +70,14 @@ function* mergeInto(draft, { job, address }, nameOf) {
  * Turns rows into drafts, `{ row, fields, addresses }`, one for each job number, and lists every
  * problem as `{ row, text }`.
  */
-export function gatherJobs({ rows, headings }, show) {
+export async function gatherJobs({ rows, headings }, show) {
   const read = rowReader(headings);
   const nameOf = (field) => headings[field] ?? JOB_COLUMNS[field][0];
   const drafts = new Map();
   const problems = [];
   const report = (row, texts) => problems.push(...[...texts].map((text) => ({ row, text })));
 
-  rows.forEach(({ row, values, spills }, index) => {
-    if (index % 1000 === 0) show(`Checking row ${row.toLocaleString('en-US')}`);
+  function take({ row, values, spills }) {
     if (spills) {
       report(row, [
         'it has more cells than the header; put quotes around text that holds a comma.',
@@ -95,8 +96,12 @@ export function gatherJobs({ rows, headings }, show) {
     const draft = drafts.get(fields.number);
     if (draft) report(row, mergeInto(draft, parts, nameOf));
     else drafts.set(fields.number, { row, fields: parts.job, addresses: [parts.address] });
-  });
+  }
 
+  for await (const row of rows) {
+    show(() => `Checking row ${figure(row.row)}`);
+    take(row);
+  }
   for (const draft of drafts.values()) report(draft.row, jobFaults(draft, nameOf));
   return { drafts: [...drafts.values()], problems };
 }

@@ -1,15 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { listUsers } from '../accounts/users.js';
 import { CommandError } from '../cli/CommandError.js';
-import { count } from '../cli/progress.js';
+import { count, figure } from '../cli/progress.js';
 import { groupRows, inBatches } from '../db/rows.js';
 import { failedAddresses } from '../geocoding/retryFailed.js';
 import { changeJobs } from '../jobs/changes.js';
 import { createJobs } from '../jobs/create.js';
 import { updateJobs } from '../jobs/update.js';
 import { gatherJobs } from './gatherJobs.js';
+import { openJobsFile } from './openJobsFile.js';
 import { planImport } from './planImport.js';
 import { describeRows } from './problems.js';
-import { readJobRows } from './readJobRows.js';
 
 /** Thrown to roll a finished dry run back. */
 class Rehearsal extends Error {
@@ -69,9 +70,7 @@ async function storeDrafts(change, { drafts, problems, headings, ignored }, show
     totals.added += plan.additions.length;
     totals.kept += plan.kept;
     totals.jobs += batch.length;
-    show(
-      `Saving job ${totals.jobs.toLocaleString('en-US')} of ${drafts.length.toLocaleString('en-US')}`,
-    );
+    show(() => `Saving: ${figure(totals.jobs)} of ${count(drafts.length, 'job')}`);
   }
   if (problems.length > 0) throw refusal(problems, ignored);
 
@@ -81,9 +80,10 @@ async function storeDrafts(change, { drafts, problems, headings, ignored }, show
   return { ...totals, notLocated, ignored };
 }
 
-async function readDrafts(path, show) {
-  const { rows, headings, ignored } = await readJobRows(path, show);
-  return { ...gatherJobs({ rows, headings }, show), headings, ignored };
+// Ids in order fill the indexes from one end, which shortens the time that the write lock is held.
+function reserveIds(drafts) {
+  const ids = drafts.map(() => randomUUID()).sort();
+  drafts.forEach((draft, index) => (draft.newId = ids[index]));
 }
 
 /**
@@ -91,7 +91,9 @@ async function readDrafts(path, show) {
  * is taken, so that phones wait only while it is saved.
  */
 export async function importJobs(context, companyId, path, { dryRun, show = () => {} } = {}) {
-  const file = await readDrafts(path, show);
+  const table = await openJobsFile(path, show);
+  const file = { ...table, ...(await gatherJobs(table, show)) };
+  reserveIds(file.drafts);
   try {
     return await changeJobs(context, companyId, async (change) => {
       const result = await storeDrafts(change, file, show);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { isNewAssignee, statusAfterImport } from './fieldWork.js';
 import { quote } from './problems.js';
 
@@ -44,10 +43,10 @@ function clientOf({ clientName, contactName, contactEmail, contactPhone }, headi
   return { name: clientName, contacts: Object.values(first).some(Boolean) ? contacts : [] };
 }
 
-function jobOf({ fields, addresses }, headings, stored) {
+function jobOf({ fields, addresses, newId }, headings, stored) {
   const { number, recipientName, serviceType, dueDate } = fields;
   const job = {
-    id: stored?.id ?? randomUUID(),
+    id: stored?.id ?? newId,
     number,
     recipientName,
     serviceType,

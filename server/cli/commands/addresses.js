@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import { loadPoints } from '../../geocoding/loadPoints.js';
 import { retryFailedAddresses } from '../../geocoding/retryFailed.js';
 import { withCompany } from '../dataFolder.js';
-import { count, withProgress } from '../progress.js';
+import { count, figure, withProgress } from '../progress.js';
 
 export const loadAddresses = (file, { replace, company: companyName }) =>
   withCompany(companyName, async (context, company) => {
@@ -11,7 +11,8 @@ export const loadAddresses = (file, { replace, company: companyName }) =>
     const { loaded, skipped } = await withProgress((show) =>
       loadPoints(context, company.id, file, {
         replace,
-        onProgress: (so) => show(`Loading: ${count(so.loaded, 'point')}${share(so.bytesRead)}`),
+        onProgress: (so) =>
+          show(() => `Loading: ${count(so.loaded, 'point')}${share(so.bytesRead)}`),
       }),
     );
     console.log(`Loaded ${count(loaded, 'address point')}.`);
@@ -22,8 +23,6 @@ export const loadAddresses = (file, { replace, company: companyName }) =>
     const { tried, located } = await retryFailedAddresses(context, company.id);
     if (tried > 0) {
       const addresses = count(tried, 'address', 'addresses');
-      console.log(
-        `Located ${located.toLocaleString('en-US')} of ${addresses} that had no coordinates.`,
-      );
+      console.log(`Located ${figure(located)} of ${addresses} that had no coordinates.`);
     }
   });

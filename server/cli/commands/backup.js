@@ -1,13 +1,14 @@
 import { backUp } from '../../backup/backUp.js';
 import { CommandError } from '../CommandError.js';
 import { withData } from '../dataFolder.js';
-import { count, withProgress } from '../progress.js';
+import { count, figure, withProgress } from '../progress.js';
 
 export const backup = (target) =>
   withData(async (context) => {
     const { folder, files, bytes, damaged } = await withProgress((show) =>
       backUp(context, target, {
-        onProgress: ({ done, total }) => show(`Copying: ${done} of ${count(total, 'file')}`),
+        onProgress: ({ done, total }) =>
+          show(() => `Copying: ${figure(done)} of ${count(total, 'file')}`),
       }),
     );
     const size = `${(bytes / 1_000_000).toFixed(1)} MB`;

@@ -1,11 +1,10 @@
 import { describeIgnored, importJobs } from '../../import/importJobs.js';
 import { withCompany } from '../dataFolder.js';
-import { count, withProgress } from '../progress.js';
+import { count, figure, withProgress } from '../progress.js';
 
 function* report({ jobs, added, updated, kept, notLocated, ignored }, dryRun) {
-  const unchanged = jobs - added - updated;
-  const [a, u, n] = [added, updated, unchanged].map((number) => number.toLocaleString('en-US'));
-  yield `${dryRun ? 'Would import' : 'Imported'} ${count(jobs, 'job')}: ${a} new, ${u} updated, ${n} unchanged.`;
+  const parts = `${figure(added)} new, ${figure(updated)} updated, ${figure(jobs - added - updated)} unchanged`;
+  yield `${dryRun ? 'Would import' : 'Imported'} ${count(jobs, 'job')}: ${parts}.`;
   if (kept > 0) {
     yield `${count(kept, 'job keeps', 'jobs keep')} a status or an assignee that is newer than the file's.`;
   }
