@@ -6,7 +6,7 @@ import { CommandError } from '../cli/CommandError.js';
 import { copyDemoMark, isEmptyFolder } from '../cli/dataFolder.js';
 import { DATABASE_FILE, openContext } from '../context.js';
 import { inBatches } from '../db/rows.js';
-import { FILES_FOLDER, openFileStore } from '../files/store.js';
+import { FILES_FOLDER, openFileStore, syncFolder } from '../files/store.js';
 import { renewSyncEpoch } from '../jobs/changes.js';
 
 const FILES_AT_ONCE = 8;
@@ -71,5 +71,6 @@ export async function backUp(context, folder, { onProgress } = {}) {
   await copyDemoMark(source, target);
   await fs.rename(path.join(unfinished, DATABASE_FILE), path.join(target, DATABASE_FILE));
   await fs.rm(unfinished, { recursive: true });
+  await syncFolder(target);
   return { folder: target, ...copied };
 }
