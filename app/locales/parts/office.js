@@ -101,7 +101,7 @@ export default {
     },
     canceled: {
       action: 'Cancel job',
-      hint: 'A canceled job takes no new attempts. Earlier ones are kept.',
+      hint: 'A canceled job takes no new attempts and cannot be reopened. Its record is kept.',
       question: 'Cancel job {{number}}?',
       done: 'Job canceled',
     },
