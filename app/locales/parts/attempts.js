@@ -31,9 +31,9 @@ export default {
       no_address: 'Choose the address to check the distance',
       retake: 'The first photo counts. Remove earlier photos and take one here to verify.',
       mend: {
-        denied: 'To verify attempts, allow location in settings.',
-        approximate: 'To verify attempts, allow precise location in settings.',
-        services_off: 'To verify attempts, switch location on.',
+        denied: 'To verify, allow location in settings.',
+        approximate: 'To verify, allow precise location.',
+        services_off: 'To verify, switch location on.',
       },
     },
     camera: {

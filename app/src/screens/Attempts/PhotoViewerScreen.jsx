@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { formatStamp } from '../../../../domain/dates.js';
 import { Button } from '../../components/atoms/Button';
 import { t } from '../../core/i18n.js';
@@ -51,10 +51,20 @@ function AttemptPhotos({ navigation, jobId, attemptId, index }) {
   );
 }
 
+// The next photo moves under the button, where a double tap would remove it too.
+const PAUSE_AFTER_REMOVAL_MS = 600;
+
 function DraftPhotos({ navigation, draftId, index }) {
   const { draft, drafts } = useDraft(draftId);
   const photos = draft?.photos ?? [];
   const isEmpty = photos.length === 0;
+  const [paused, setPaused] = useState(false);
+
+  function remove(photo) {
+    setPaused(true);
+    setTimeout(() => setPaused(false), PAUSE_AFTER_REMOVAL_MS);
+    drafts.removePhoto(draftId, photo.id);
+  }
 
   useEffect(() => {
     if (isEmpty) navigation.goBack();
@@ -74,7 +84,8 @@ function DraftPhotos({ navigation, draftId, index }) {
           danger
           icon="delete-outline"
           label={t('photos.remove')}
-          onPress={() => drafts.removePhoto(draftId, photos[shown].id)}
+          disabled={paused}
+          onPress={() => remove(photos[shown])}
         />
       )}
     />

@@ -77,7 +77,7 @@ test('the attempt keeps the version of the job that was held at its first photo'
 test('with storage full the draft stays whole, says why, and saves once there is room', async (t) => {
   const door = await standAtDoor(t).launch();
   await door.shoot('first');
-  door.disk.full = true;
+  door.disk.capacity = 0;
   await door.shoot('second');
   door.drafts.edit(door.blank, { notes: 'No answer.' });
 
@@ -85,7 +85,7 @@ test('with storage full the draft stays whole, says why, and saves once there is
   const { problem, photos, values } = door.draft();
   assert.deepEqual([problem, photos.length, values.notes], ['storage_full', 2, 'No answer.']);
 
-  door.disk.full = false;
+  door.disk.capacity = Infinity;
   assert.equal(await door.save(), true);
   assert.deepEqual(door.files(), ['small first', 'small second']);
 });
@@ -99,7 +99,7 @@ test('discarding leaves nothing behind, even during compression', async (t) => {
   compression.open();
   await discarding;
   door.closeForm();
-  assert.deepEqual([door.files(), door.disk.rows.size, door.gps.watches.size], [[], 0, 0]);
+  assert.deepEqual([door.files(), door.disk.values.size, door.gps.watches.size], [[], 0, 0]);
 });
 
 test('after a kill at any step, a photo on disk is in one draft or one attempt', async (t) => {

@@ -13,7 +13,12 @@ export function Thumbnail({ jobId, attemptId, photoId, size, style }) {
     <View aria-hidden style={[layout.centered, styles.tile, square, style]}>
       {source ? (
         // The disk cache would keep a second copy, which signing out does not clear.
-        <Image source={source} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          source={source}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Icon name="image-outline" color="outline" />
       )}

@@ -32,7 +32,8 @@ export function ZoomablePhoto({ jobId, attemptId, photo, label, frame }) {
   return (
     <Image
       source={source}
-      alt={label}
+      accessible
+      accessibilityLabel={label}
       contentFit="contain"
       cachePolicy="memory"
       allowDownscaling={false}

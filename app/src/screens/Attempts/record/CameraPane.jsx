@@ -10,7 +10,7 @@ import { RecentPhotos } from './RecentPhotos';
 import { Viewfinder } from './Viewfinder';
 
 // On the smallest phone this leaves the outcomes in view; spare height goes to the camera.
-const HEIGHT_SHARE = 0.37;
+const HEIGHT_SHARE = 0.36;
 
 /** The location strip over the camera, or over the reason why it takes no photos. */
 export function CameraPane({ draft, address, onCapture, onReview, onStartNew, onLayout }) {

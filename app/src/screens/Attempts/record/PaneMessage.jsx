@@ -25,7 +25,7 @@ export function PaneMessage({ title, hint, action, photos }) {
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1, gap: space.xs },
+  message: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.sm },
   words: { maxWidth: 320, textAlign: 'center' },
   row: { rowGap: space.sm },
   action: { flexGrow: 1, maxWidth: '100%' },

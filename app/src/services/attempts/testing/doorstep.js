@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { createDisk } from '../../../../testing/nodePhone/disk.js';
 import { openAccountStorage } from '../../storage/accountStorage.js';
 import { createDrafts } from '../drafts.js';
 import { createLocationFeed } from '../locationFeed.js';
@@ -7,39 +8,25 @@ import { createLocationFeed } from '../locationFeed.js';
 export const DOOR = { lat: 37.7589, lng: -122.4148 };
 export const JOB = { id: 'job', version: 3, addresses: [{ id: 'address', ...DOOR }] };
 
-/** Storage in memory. Once `stepsLeft` runs out it stops answering, as in a killed app. */
-function createDisk() {
-  const disk = { rows: new Map(), contents: new Map(), stepsLeft: Infinity, full: false };
-  const { rows, contents } = disk;
+const textOf = (bytes) => Buffer.from(bytes).toString();
+
+/** Once `stepsLeft` runs out, storage stops answering, as in a killed app. */
+function killableDisk() {
+  const disk = Object.assign(createDisk(), { backendUrl: 'http://127.0.0.1', stepsLeft: Infinity });
+  const { keyValue, files } = disk;
   const stepped = (calls) =>
     Object.fromEntries(
       Object.entries(calls).map(([name, call]) => [
         name,
-        async (...values) => (disk.stepsLeft-- > 0 ? call(...values) : new Promise(() => {})),
+        (...values) => (disk.stepsLeft-- > 0 ? call(...values) : new Promise(() => {})),
       ]),
     );
-  const put = (map, name, value) => {
-    if (disk.full) throw new Error('ENOSPC');
-    map.set(name, value);
-  };
-  const under = (map, prefix) => [...map.keys()].filter((name) => name.startsWith(prefix));
-
+  // A URI here stands for its own content.
+  const adopt = (uri, name) => files.write(name, Buffer.from(uri));
+  const uri = async (name) => textOf(await files.read(name));
   return Object.assign(disk, {
-    backendUrl: 'http://127.0.0.1',
-    keyValue: stepped({
-      get: (key) => rows.get(key) ?? null,
-      set: (key, text) => put(rows, key, text),
-      remove: (keys) => keys.forEach((key) => rows.delete(key)),
-      keys: (prefix) => under(rows, prefix),
-    }),
-    // A temporary URI stands for its own content.
-    files: stepped({
-      write: (name, bytes) => put(contents, name, bytes),
-      adopt: (uri, name) => put(contents, name, uri),
-      uri: (name) => contents.get(name),
-      size: (name) => contents.get(name)?.length ?? null,
-      remove: (name) => under(contents, name).forEach((other) => contents.delete(other)),
-    }),
+    keyValue: stepped(keyValue),
+    files: stepped({ ...files, adopt, uri }),
   });
 }
 
@@ -76,7 +63,7 @@ export function standAtDoor(t) {
     },
 
     /** Starts the app on this disk, with the form open on a blank draft. */
-    async launch(disk = createDisk()) {
+    async launch(disk = killableDisk()) {
       const { kept } = openAccountStorage(disk, 'user');
       const queued = (id) => kept.getJson(`queue/${id}`);
       const queue = {
@@ -102,7 +89,7 @@ export function standAtDoor(t) {
     },
 
     draft: () => door.shown.get(door.blank.id),
-    files: () => [...door.disk.contents.values()],
+    files: () => [...door.disk.blobs.values()].map(textOf),
     save: () => door.drafts.save(door.blank.id, { outcome: 'not_served' }),
 
     shoot(uri = 'shot') {

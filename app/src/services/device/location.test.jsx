@@ -1,0 +1,74 @@
+import { waitFor } from '@testing-library/react-native';
+import { fakeLocation } from 'expo-location';
+import * as phone from './location.js';
+import * as browser from './location.web.js';
+
+const DOOR = { lat: 37.7589, lng: -122.4148, accuracyM: 10 };
+const DENIAL = { code: 1, PERMISSION_DENIED: 1 };
+const TIMEOUT = { code: 3, PERMISSION_DENIED: 1 };
+
+// The browser's API over the same fake state. Like a browser, it reports only changes of position.
+function installBrowser() {
+  const permissions = {
+    query: async () => ({ state: fakeLocation.status.replace('undetermined', 'prompt') }),
+  };
+  const geolocation = {
+    getCurrentPosition(_onFix, onError) {
+      if (fakeLocation.status === 'undetermined') fakeLocation.status = fakeLocation.answer;
+      onError(fakeLocation.status === 'denied' ? DENIAL : TIMEOUT);
+    },
+    watchPosition(onFix, onError, { maximumAge, enableHighAccuracy }) {
+      expect([maximumAge, enableHighAccuracy]).toEqual([0, true]);
+      const watch = { options: { accuracy: 5, distanceInterval: 0 }, onFix };
+      fakeLocation.watches.add(watch);
+      queueMicrotask(() => {
+        if (fakeLocation.status === 'denied') onError(DENIAL);
+        else if (fakeLocation.position) fakeLocation.moveTo(fakeLocation.position);
+      });
+      return watch;
+    },
+    clearWatch: (watch) => fakeLocation.watches.delete(watch),
+  };
+  Object.defineProperty(globalThis, 'navigator', { value: { permissions, geolocation } });
+}
+
+beforeAll(installBrowser);
+
+describe.each([
+  ['phone', phone],
+  ['browser', browser],
+])('location on a %s', (_name, { getLocationAccess, requestLocationAccess, watchLocation }) => {
+  test.each(['granted', 'denied'])('only a request prompts, and gives "%s"', async (answer) => {
+    Object.assign(fakeLocation, { status: 'undetermined', answer });
+    expect(await getLocationAccess()).toBe('undetermined');
+    expect(await requestLocationAccess()).toBe(answer);
+    expect(await getLocationAccess()).toBe(answer);
+  });
+
+  test('someone who stands still keeps getting precise fixes', async () => {
+    fakeLocation.position = DOOR;
+    const onFix = jest.fn();
+    const stop = watchLocation(onFix, jest.fn());
+    await waitFor(() => expect(onFix).toHaveBeenCalled());
+    fakeLocation.moveTo(DOOR);
+    stop();
+    expect(onFix.mock.calls.length).toBeGreaterThan(1);
+    expect(onFix).toHaveBeenLastCalledWith({ ...DOOR, mocked: false, time: expect.any(Number) });
+  });
+
+  test('a watch that is stopped at once ends, and reports nothing', async () => {
+    fakeLocation.position = DOOR;
+    const onFix = jest.fn();
+    watchLocation(onFix, jest.fn())();
+    await waitFor(() => expect(fakeLocation.watches.size).toBe(0));
+    expect(onFix).not.toHaveBeenCalled();
+  });
+
+  test('a watch without permission reports an error', async () => {
+    fakeLocation.status = 'denied';
+    const onError = jest.fn();
+    const stop = watchLocation(jest.fn(), onError);
+    await waitFor(() => expect(onError).toHaveBeenCalled());
+    stop();
+  });
+});

@@ -1,0 +1,64 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+const METRES_PER_DEGREE = 111_195.08;
+
+/** A place due north of an address. */
+export const northOf = ({ lat, lng }, metres, accuracyM = 10) => ({
+  lat: lat + metres / METRES_PER_DEGREE,
+  lng,
+  accuracyM,
+});
+
+/** The steps of recording an attempt, on a phone from `openPhone`. */
+export function atTheDoor({ page, button, text }) {
+  const radio = (name) => page.getByRole('radio', { name, exact: true });
+  const onJobDetail = (job) => page.getByRole('heading', { name: job.number }).waitFor();
+
+  const door = {
+    radio,
+    onJobDetail,
+    field: (name) => page.getByRole('textbox', { name, exact: true }),
+    /** A row of the timeline or of Unsent. */
+    row: (words) => page.getByRole('button').filter({ hasText: words }),
+    openForm: (job) => button(`Record attempt for ${job.recipientName}`).click(),
+
+    async openJob(job) {
+      await page.getByRole('button', { name: new RegExp(`^${job.recipientName}, `) }).click();
+      await onJobDetail(job);
+    },
+
+    /** Takes the photos numbered `from` to `to`, and waits until the last is stored. */
+    async takePhotos(to, from = 1) {
+      for (let position = from; position <= to; position += 1) {
+        await button('Take photo').click();
+        await text(`${position} of 10`, { exact: true }).waitFor();
+      }
+      await button(`Review photo ${to}`).locator('img').waitFor();
+    },
+
+    async save(job) {
+      await button('Save').click();
+      await onJobDetail(job);
+    },
+
+    /** From the Jobs list to Job detail, with a not-served attempt. */
+    async record(job, { photos = 1 } = {}) {
+      await door.openForm(job);
+      await door.takePhotos(photos);
+      await radio('Not served').click();
+      await door.save(job);
+    },
+  };
+  return door;
+}
+
+/** The backend's copy of a job, once `isReady` holds for it. */
+export async function storedJob(backend, job, isReady = ({ attemptCount }) => attemptCount > 0) {
+  const deadline = Date.now() + 60_000;
+  while (Date.now() < deadline) {
+    const stored = await backend.getJob(job);
+    if (isReady(stored)) return stored;
+    await pause(100);
+  }
+  throw new Error('The backend did not get the change within a minute');
+}
