@@ -2,14 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { mayEditNotes } from '../../../domain/attempts/noteWindow.js';
 import { ApiError } from '../../src/services/api/ApiError.js';
 import { StorageFullError } from '../../src/services/storage/errors.js';
+import { NotesLockedError } from '../../src/services/sync/queue/items.js';
 
 const AT_THE_DOOR = { lat: 37.7589, lng: -122.4148, accuracyM: 8, mocked: false };
 
 const nth = (list, index) => list[index % list.length];
 
-const expecting = (type) => (error) => {
-  if (!(error instanceof type)) throw error;
-};
+const expecting =
+  (...types) =>
+  (error) => {
+    if (!types.some((type) => error instanceof type)) throw error;
+  };
 
 async function save({ saved, rejected }, phone, event) {
   const { account, user, jobs } = phone.state;
@@ -49,7 +52,9 @@ export const EVENTS = {
   save: (world, phone, event) =>
     world.begin(save(world, phone, event).catch(expecting(StorageFullError))),
   editNotes: (world, phone, event) =>
-    world.begin(editNotes(world, phone, event).catch(expecting(StorageFullError))),
+    world.begin(
+      editNotes(world, phone, event).catch(expecting(StorageFullError, NotesLockedError)),
+    ),
   signOut: (world, phone) => world.begin(phone.session.signOut()),
   async signIn(world, phone, event) {
     if (phone.state.phase !== 'signedOut') return;

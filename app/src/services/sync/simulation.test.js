@@ -2,11 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { simulate } from '../../../testing/simulation/simulate.js';
 
-const seed = Number(process.env.SEED ?? 1);
-const schedules = Number(process.env.SCHEDULES ?? 100);
-
 test('whatever goes wrong, a saved attempt arrives once or is visibly refused', async (t) => {
-  const tally = await simulate({ seed, schedules });
+  const tally = await simulate({ seed: 1, schedules: 100 });
   t.diagnostic(JSON.stringify(tally));
   assert.ok(tally.delivered > tally.schedules && tally.edits > 0, 'the schedules do real work');
 });

@@ -1,12 +1,21 @@
+import { mayEditNotes } from '../../../../../domain/attempts/noteWindow.js';
 import { verifyAttempt } from '../../../../../domain/attempts/verification.js';
 import { localStamp } from '../../../../../domain/dates.js';
 import { hasCoordinates } from '../../../../../domain/geo/distance.js';
 import { attemptSchema, noteEditSchema } from '../../../../../domain/schemas/attempt.js';
+import { t } from '../../../core/i18n.js';
 
 // An item is one request that must reach the backend: an attempt, or one edit of its notes.
 // `body` is the request, and `attempt` is what screens show until the backend's copy arrives.
 
 const UNSENT = { uploadedIds: [], refusal: null, syncedAt: null };
+
+export class NotesLockedError extends Error {
+  constructor() {
+    super(t('sync.notesLocked'));
+    this.name = 'NotesLockedError';
+  }
+}
 
 export const attemptFolder = (attemptId) => `attempts/${attemptId}`;
 export const photoName = (attemptId, photoId) => `${attemptFolder(attemptId)}/${photoId}.jpg`;
@@ -68,10 +77,11 @@ export function sealedItem(item, { fixes = {}, locationIssue = item.body.locatio
 }
 
 /** `own` is the queue's copy of the attempt, if any. An edit is dated after all earlier ones. */
-export function notesItem({ id, job, shown, own, notes }, now) {
+export function notesItem({ id, job, shown, own, notes }, user, now) {
   const lastEdit = Math.max(timeOf(shown.notesEditedAt), timeOf(own?.notesEditedAt));
-  const editedAt = localStamp(Math.max(now, lastEdit + 1));
-  const body = noteEditSchema.validateSync({ id, notes, editedAt });
+  const editTime = Math.max(now, lastEdit + 1);
+  if (!mayEditNotes(shown, user.id, editTime)) throw new NotesLockedError();
+  const body = noteEditSchema.validateSync({ id, notes, editedAt: localStamp(editTime) });
   const { photos = [], job: _job, ...attempt } = shown;
   const facts = { body, photos, attempt };
   return { kind: 'notes', id, job: labelOf(job), savedAt: now, sealed: true, ...facts, ...UNSENT };

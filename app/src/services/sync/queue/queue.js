@@ -1,6 +1,4 @@
-import { mayEditNotes } from '../../../../../domain/attempts/noteWindow.js';
 import { DAY_MS, MINUTE_MS } from '../../../../../domain/dates.js';
-import { t } from '../../../core/i18n.js';
 import { ignoreFailure } from '../../storage/accountStorage.js';
 import { createDispatcher } from './dispatcher.js';
 import { exportAttempt } from './exportAttempt.js';
@@ -52,12 +50,14 @@ export function createQueue({ platform, api, kept, currentUser, findJob, onChang
   }
 
   async function editNotes(attempt, notes) {
-    if (!mayEditNotes(attempt, currentUser().id, clock.now()))
-      throw new Error(t('sync.notesLocked'));
     const id = newId();
     const job = find(attempt.id)?.job ?? findJob(attempt.jobId);
     await store.commit(id, () =>
-      notesItem({ id, job, shown: attempt, own: find(attempt.id), notes }, clock.now()),
+      notesItem(
+        { id, job, shown: attempt, own: find(attempt.id), notes },
+        currentUser(),
+        clock.now(),
+      ),
     );
     dispatcher.wake(attempt.id);
   }
