@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ADDRESS } from '../server/testing/backend.js';
+import { atTheDoor, northOf, storedJob } from './testing/atTheDoor.js';
+import { setUpCompany } from './testing/fixtures.js';
+import { SMALL_PHONE } from './testing/phone.js';
+
+async function arrive(t, { jobFields, ...phoneOptions } = {}) {
+  const { backend, phoneOf } = await setUpCompany(t);
+  const job = await backend.addJob(jobFields);
+  const phone = await phoneOf(backend.server, phoneOptions);
+  await phone.standAt(northOf(ADDRESS, 40));
+  return { backend, job, phone, door: atTheDoor(phone) };
+}
+
+test('four taps record an attempt on the smallest phone, with no scrolling', async (t) => {
+  const { backend, job, phone, door } = await arrive(t, { viewport: SMALL_PHONE });
+  await door.openForm(job);
+  await phone.button('Take photo').click();
+  const [lastOutcome, save] = await Promise.all(
+    [door.radio('Other'), phone.button('Save')].map((control) => control.boundingBox()),
+  );
+  assert.ok(lastOutcome.y + lastOutcome.height <= save.y);
+  await door.radio('Not served').click();
+  await phone.button('Save').dblclick();
+  await door.onJobDetail(job);
+
+  await door.row('Synced').waitFor();
+  const { attempts } = await backend.getJob(job);
+  assert.deepEqual(
+    attempts.map(({ gpsVerified, photoIds }) => [gpsVerified, photoIds.length]),
+    [[true, 1]],
+  );
+  await phone.button('Back').click();
+  await phone.page.getByRole('heading', { name: 'Jobs', exact: true }).waitFor();
+});
+
+test('the strip follows the phone, and the nearby address is preselected', async (t) => {
+  const work = { ...ADDRESS, line1: '1 Market St', ...northOf(ADDRESS, 5000) };
+  const { job, phone, door } = await arrive(t, { jobFields: { addresses: [work, ADDRESS] } });
+  await door.openForm(job);
+  await phone.button(`Address: ${ADDRESS.line1}`).waitFor();
+
+  await phone.standAt(northOf(ADDRESS, 420));
+  await phone.text('Choose the address to check the distance').waitFor();
+  await phone.page.getByRole('button', { name: /^Address/ }).click();
+  await phone.page.getByRole('radio', { name: ADDRESS.line1 }).click();
+  await phone.text('Unverified · too far · 420 m from address').waitFor();
+
+  await phone.standAt(northOf(ADDRESS, 40, 80));
+  await phone.text('Unverified · weak fix · ±80 m').waitFor();
+});
+
+test('a draft survives a reload with its photos, time, fix and notes', async (t) => {
+  const { backend, job, phone, door } = await arrive(t);
+  await door.openForm(job);
+  await phone.text('Verified · 40 m from address').waitFor();
+  await door.radio('Not served').click();
+  await phone.button('+ No answer').click();
+  await phone.button('+ Left card').click();
+  await door.takePhotos(2);
+  const reloadedAt = Date.now();
+
+  await phone.standAt(northOf(ADDRESS, 3000));
+  await phone.page.reload();
+  await phone.button('Resume').click();
+  await phone.text('2 of 10').waitFor();
+  assert.equal(await door.field('Notes').inputValue(), 'No answer. Left card.');
+  await door.save(job);
+
+  const [attempt] = (await storedJob(backend, job)).attempts;
+  assert.deepEqual([attempt.gpsVerified, attempt.photoIds.length], [true, 2]);
+  assert.ok(Date.parse(attempt.attemptedAt) < reloadedAt);
+  assert.equal(await door.row('Draft').count(), 0);
+});
+
+test('leaving asks first; a kept draft is offered again, and a discarded one is gone', async (t) => {
+  const { job, phone, door } = await arrive(t);
+  await door.openJob(job);
+  await phone.button('Record attempt').click();
+  await door.takePhotos(1);
+  await phone.button('Close').click();
+  await phone.button('Stay here').click();
+  await phone.button('Close').click();
+  await phone.button('Keep draft').click();
+
+  await door.row('Draft, not saved').click();
+  await phone.text('1 of 10').waitFor();
+  await phone.button('Close').click();
+  await phone.button('Discard').click();
+  await phone.text('No attempts yet.').waitFor();
+  await phone.button('Record attempt').click();
+  await phone.text('0 of 10').waitFor();
+});
+
+test('a photo is reviewed and removed, and the rest upload', async (t) => {
+  const { backend, job, phone, door } = await arrive(t);
+  await door.openForm(job);
+  await door.takePhotos(3);
+  await phone.button('Review photo 2').click();
+  await phone.page.getByRole('heading', { name: 'Photo 2 of 3' }).waitFor();
+  await phone.button('Remove photo').dblclick();
+  await phone.page.getByRole('heading', { name: 'Photo 2 of 2' }).waitFor();
+  await phone.button('Close').click();
+
+  await door.takePhotos(3, 3);
+  await door.radio('Bad address').click();
+  await door.save(job);
+  const { attempts, attachments } = await storedJob(backend, job);
+  assert.deepEqual([attempts[0].photoIds.length, attachments.length], [3, 3]);
+});
+
+test('after ten minutes a draft takes no photos, and Save confirms its time', async (t) => {
+  const { backend, job, phone, door } = await arrive(t);
+  await door.openForm(job);
+  await door.takePhotos(1);
+  await door.radio('Not served').click();
+  const jumpedAt = Date.now();
+  await phone.page.clock.setSystemTime(jumpedAt + 10 * 60_000);
+  await phone.text('This draft takes no more photos').waitFor();
+  assert.equal(await phone.button('Take photo').count(), 0);
+
+  await phone.button('Save').click();
+  await phone.page.getByRole('heading', { name: /^Record as .*[AP]M\?$/ }).waitFor();
+  await phone.page.getByRole('button', { name: /^Record as / }).click();
+  const [attempt] = (await storedJob(backend, job)).attempts;
+  assert.ok(Date.parse(attempt.attemptedAt) <= jumpedAt);
+});
+
+test('with the camera denied, the form explains it and cannot be saved', async (t) => {
+  const { job, phone, door } = await arrive(t, { permissions: [] });
+  await door.openForm(job);
+  await phone.text('To enable the camera').waitFor();
+  await door.radio('Not served').click();
+  await phone.button('Save').click();
+  await phone.text('At least one photo').waitFor();
+
+  await phone.context.grantPermissions(['camera']);
+  await phone.button('Allow camera').click();
+  await door.takePhotos(1);
+  await door.save(job);
+});
