@@ -52,6 +52,7 @@ export function createItemStore({ kept, onChange }) {
   return {
     of,
     get: (id) => items.get(id),
+    has: async (id) => items.has(id) || (await read(id)) !== null,
     attemptIds: () => [...byAttempt.keys()],
 
     /** Takes in what storage holds and memory doesn't: at the start, or from another tab. */

@@ -19,6 +19,7 @@ export class NotesLockedError extends Error {
 
 export const attemptFolder = (attemptId) => `attempts/${attemptId}`;
 export const photoName = (attemptId, photoId) => `${attemptFolder(attemptId)}/${photoId}.jpg`;
+export const attemptIdOf = (name) => /^attempts\/([^/]+)/.exec(name)?.[1];
 
 const labelOf = ({ id, number, recipientName }) => ({ id, number, recipientName });
 const timeOf = (stamp) => (stamp ? Date.parse(stamp) : 0);

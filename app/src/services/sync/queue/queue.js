@@ -109,7 +109,7 @@ export function createQueue({ platform, api, kept, currentUser, findJob, onChang
     resendMissing,
     start: dispatcher.start,
     stop: dispatcher.stop,
-    has: (id) => loaded.then(() => store.of(id).length > 0),
+    has: store.has,
     exportAttempt: (id) => exportAttempt(find(id), { kept, sha256 }),
     forgetExpired: () => forgetSynced(SYNCED_KEPT_MS).catch(ignoreFailure),
     forgetAllSynced: () => forgetSynced(-Infinity),
