@@ -8,10 +8,10 @@ export const MAX_ZOOM = 20;
 export const ZOOM_STEP = 0.5;
 
 const STREET_ZOOM = 16;
-const NEIGHBOURHOOD_ZOOM = 14;
+const NEIGHBOURHOOD_ZOOM = 15;
 
 // Room for a marker at the edge, and for the buttons on the right.
-const MARGIN = { top: 52, right: 84, bottom: 44, left: 36 };
+const MARGIN = { top: 52, right: 82, bottom: 44, left: 30 };
 
 const UNITED_STATES = [project({ lat: 49, lng: -124 }), project({ lat: 25, lng: -67 })];
 

@@ -1,4 +1,4 @@
-import { project, worldPixels } from './projection.js';
+import { clamp, project, worldPixels } from './projection.js';
 
 // Lengths here are points on screen. Markers and labels are both treated as rows of discs.
 
@@ -8,7 +8,9 @@ const LABEL_RADIUS = 9;
 const MARKER_DISCS = { pin: { lift: 22, radius: 20 }, cluster: { lift: 0, radius: 23 } };
 
 // On the place itself, else below or above the marker that stands there.
-const DROPS = [0, 14, 33, -33, -52];
+const DROPS = [0, 14, 34, -34];
+// Places this close are one place on screen, which takes the name of the most important.
+const ONE_PLACE = 64;
 
 const STREET_STEP = 24;
 const NAMESAKE_GAP = 300;
@@ -50,6 +52,13 @@ export function placeLabels(landmarks, markers, camera, size) {
   const isNear = ({ x, y }) =>
     Math.abs(x - centre.x * scale) < size.width / 2 + BEYOND_VIEW &&
     Math.abs(y - centre.y * scale) < size.height / 2 + BEYOND_VIEW;
+  // A name near the side of the view slides inwards rather than lose its first or last letters.
+  const slideIn = (spot, width) => {
+    const across = spot.x - centre.x * scale;
+    const room = Math.max(0, (size.width - width) / 2 - LABEL_RADIUS);
+    if (Math.abs(across) > size.width / 2) return spot;
+    return { ...spot, x: spot.x - across + clamp(across, -room, room) };
+  };
   const taken = markers.map(({ kind, x, y }) => {
     const { lift, radius } = MARKER_DISCS[kind];
     return { x: x * scale, y: y * scale - lift, radius };
@@ -57,9 +66,13 @@ export function placeLabels(landmarks, markers, camera, size) {
   const isFree = (disc) => taken.every((other) => gap(disc, other) > disc.radius + other.radius);
 
   const labels = [];
+  const hasNamedNeighbour = (place) =>
+    labels.some(({ landmark }) => !landmark.ends && gap(landmark, place) * scale < ONE_PLACE);
   for (const landmark of landmarks) {
+    if (!landmark.ends && hasNamedNeighbour(landmark)) continue;
     const width = (landmark.name.length - 1) * LETTER_WIDTH * (landmark.stretch ?? 1) + 1;
-    for (const spot of spotsFor(landmark, width, scale).filter(isNear)) {
+    for (const wanted of spotsFor(landmark, width, scale).filter(isNear)) {
+      const spot = landmark.ends ? wanted : slideIn(wanted, width);
       const repeats = (label) =>
         label.landmark.name === landmark.name && gap(label, spot) < NAMESAKE_GAP;
       const discs = discsOf(spot, width);

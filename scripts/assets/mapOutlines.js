@@ -1,11 +1,14 @@
-// The browser's base map, from the Census Bureau's boundaries in us-atlas. States go into the
-// bundle, so that the map has land with no network; counties are fetched when first needed.
+// The browser's base map: the Census Bureau's boundaries from us-atlas, and Natural Earth's from
+// world-atlas. States and the countries around them go into the bundle, so that the map has land
+// with no network; counties are fetched when first needed.
 import { writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { feature } from 'topojson-client';
 import { fromRoot } from '../lib/paths.js';
 
 const require = createRequire(fromRoot('app/package.json'));
+
+const polygonsOf = ({ type, coordinates }) => (type === 'Polygon' ? [coordinates] : coordinates);
 
 function centroidOf(ring) {
   let [area, lng, lat] = [0, 0, 0];
@@ -22,8 +25,9 @@ function centroidOf(ring) {
 
 /** A name belongs in the middle of the largest piece. */
 function namePlace({ geometry, properties }) {
-  const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-  const [largest] = polygons.map(([ring]) => centroidOf(ring)).sort((a, b) => b.area - a.area);
+  const [largest] = polygonsOf(geometry)
+    .map(([ring]) => centroidOf(ring))
+    .sort((a, b) => b.area - a.area);
   return largest?.area > 0 ? { name: properties.name, ...largest } : [];
 }
 
@@ -36,7 +40,21 @@ function outlinesOf(layer) {
   return JSON.stringify({ topology, names });
 }
 
+const UNITED_STATES = '840';
+
+function restOfTheAmericas() {
+  const world = require('world-atlas/countries-110m.json');
+  const polygons = feature(world, world.objects.countries)
+    .features.filter(({ id }) => id !== UNITED_STATES)
+    .flatMap(({ geometry }) => polygonsOf(geometry))
+    .filter(([ring]) => ring.every(([lng]) => lng > -169 && lng < -10));
+  return JSON.stringify({ type: 'MultiPolygon', coordinates: polygons }, (_, value) =>
+    typeof value === 'number' ? Number(value.toFixed(2)) : value,
+  );
+}
+
 export default async function writeMapOutlines() {
+  await writeFile(fromRoot('app/generated/americas.json'), restOfTheAmericas());
   await writeFile(fromRoot('app/generated/states.json'), outlinesOf('states'));
   await writeFile(fromRoot('app/public/generated/counties.json'), outlinesOf('counties'));
 }

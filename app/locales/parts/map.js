@@ -44,7 +44,7 @@ export default {
     notSaved: 'The route could not be saved on this phone.',
     loading: 'Loading your route',
     empty: 'No stops for today yet',
-    emptyHint: 'Pick up to {{limit}} jobs, and they are put in driving order.',
+    emptyHint: 'Pick up to {{limit}} jobs to get a driving order.',
     pick: 'Pick jobs',
     openInMaps: 'Open in maps app',
     stopsLeft_one: '{{count}} stop left',

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NO_FILTERS } from '../../../../domain/filters/filters.js';
-import { streetLine } from '../../../../domain/geo/address.js';
 import { isOpen } from '../../../../domain/jobs/status.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { emptyRoute, hasStop } from '../../../../domain/route/routeDay.js';
@@ -22,7 +21,7 @@ import { layout } from '../../styles/layout.js';
 
 function describeStop(job, today) {
   const [address] = routableAddresses(job, today);
-  const place = address ? streetLine(address) : t('route.cannotRoute');
+  const place = address ? `${address.line1}, ${address.city}` : t('route.cannotRoute');
   return [describeDue(job, today).text, place, job.number].join(' · ');
 }
 

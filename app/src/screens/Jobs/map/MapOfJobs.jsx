@@ -15,16 +15,7 @@ import { useMapSelection } from './useMapSelection.js';
 
 const USUAL_CARD_HEIGHT = 230;
 
-export function MapOfJobs({
-  size,
-  jobs,
-  filters,
-  resultKey,
-  active,
-  onOpenJob,
-  onRecord,
-  ...card
-}) {
+export function MapOfJobs({ size, jobs, filters, resultKey, onOpenJob, onRecord, ...card }) {
   const allJobs = useAllJobs();
   const { mapTilesUrl } = useSession();
   const { here, denied, locating, locate } = useLocate();
@@ -43,7 +34,7 @@ export function MapOfJobs({
     () => markersOf(pins, gridFor(clusteredAt, size)),
     [pins, clusteredAt, size],
   );
-  const { shown, select, turn, close } = useMapSelection({ pins, resultKey, active });
+  const { shown, select, turn, close } = useMapSelection({ pins, resultKey });
 
   function pressMarker(marker) {
     if (marker.kind === 'pin') {

@@ -1,13 +1,14 @@
 import L from 'leaflet';
 import { placeLabels } from '../../../../../../domain/map/labels.js';
 import { citiesOf, streetsOf } from '../../../../../../domain/map/landmarks.js';
-import { clamp, unproject } from '../../../../../../domain/map/projection.js';
+import { unproject } from '../../../../../../domain/map/projection.js';
 import { rememberLast } from '../../../../../../domain/rememberLast.js';
 import { keyedLayers } from './keyedLayers.js';
 import { addOutlines, CLOSE_UP_ZOOM } from './outlines.js';
 
-const STREET_NAME_ZOOM = 14;
-const LAST_CITY_ZOOM = 16;
+const STREET_ZOOM = 11.5;
+const STREET_NAME_ZOOM = 13.5;
+const LAST_CITY_ZOOM = 17;
 
 const ofKind = (kind, list) => list.map((landmark) => ({ ...landmark, kind }));
 
@@ -40,7 +41,7 @@ export function addBaseMap(map, onChange) {
   new Ground({ pane: 'ground', minZoom: CLOSE_UP_ZOOM }).addTo(map);
   const renderer = L.canvas({ pane: 'land', padding: 0.75 });
   const showOutlines = addOutlines(map, renderer, onChange);
-  const [kerbs, roads] = ['#DDDBD0', '#FFFFFF'].map((color) =>
+  const [kerbs, roads] = ['#D8D6CA', '#FFFFFF'].map((color) =>
     L.polyline([], { renderer, color, interactive: false }).addTo(map),
   );
   const showLabels = keyedLayers(map, { create: createLabel });
@@ -49,19 +50,22 @@ export function addBaseMap(map, onChange) {
 
   return (jobs, markers) => {
     const zoom = map.getZoom();
-    const closeUp = zoom >= CLOSE_UP_ZOOM;
-    map.getContainer().classList.toggle('job-map-close-up', closeUp);
+    const regions = showOutlines(zoom);
+    map.getContainer().classList.toggle('job-map-close-up', zoom >= CLOSE_UP_ZOOM);
 
-    const streets = closeUp ? streetLandmarks(jobs) : [];
+    const streets = zoom >= STREET_ZOOM ? streetLandmarks(jobs) : [];
     const lines = streets.filter(({ ends }) => ends).map(({ ends }) => ends.map(unproject));
-    const weight = clamp(1.7 ** (zoom - 11.5), 2, 26);
-    kerbs.setLatLngs(lines).setStyle({ weight: weight + 1.5 });
-    roads.setLatLngs(lines).setStyle({ weight });
+    const weight = Math.min(1.55 ** (zoom - 10.3), 30);
+    kerbs
+      .setLatLngs(lines)
+      .setStyle({ weight: weight + 1.5 })
+      .bringToFront();
+    roads.setLatLngs(lines).setStyle({ weight }).bringToFront();
 
     const landmarks = [
       ...(zoom <= LAST_CITY_ZOOM ? cityLandmarks(jobs) : []),
       ...(zoom >= STREET_NAME_ZOOM ? streets : []),
-      ...showOutlines(zoom),
+      ...regions,
     ];
     const { x: width, y: height } = map.getSize();
     const labels = placeLabels(landmarks, markers, { ...map.getCenter(), zoom }, { width, height });

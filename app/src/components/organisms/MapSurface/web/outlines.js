@@ -1,6 +1,7 @@
 import L from 'leaflet';
 import { feature, mesh } from 'topojson-client';
 import { project } from '../../../../../../domain/map/projection.js';
+import americas from '../../../../../generated/americas.json';
 import states from '../../../../../generated/states.json';
 
 const COUNTIES_URL = '/generated/counties.json';
@@ -8,9 +9,11 @@ const COUNTIES_URL = '/generated/counties.json';
 const STATE_NAME_ZOOM = 4.5;
 const COUNTY_ZOOM = 6.5;
 const COUNTY_NAME_ZOOM = 8.5;
-export const CLOSE_UP_ZOOM = 12;
+export const CLOSE_UP_ZOOM = 13;
 
 const LAND = { fillColor: '#ECEBE4', fillOpacity: 1, color: '#B9BDB8', weight: 0.8 };
+// Its rougher border would leave slivers of sea along ours, which the wide edge covers.
+const ABROAD = { fillColor: '#E0E0DB', fillOpacity: 1, color: '#E0E0DB', weight: 2 };
 const COUNTY_LINE = { color: '#D6D5CA', weight: 1 };
 
 const regionsOf = (names) =>
@@ -24,7 +27,10 @@ const toggleLayer = (map, layer, shown) => (shown ? layer.addTo(map) : layer.rem
  */
 export function addOutlines(map, renderer, onLoad) {
   const draw = (shapes, style) => L.geoJSON(shapes, { renderer, style, interactive: false });
-  const land = draw(feature(states.topology, states.topology.objects.states), LAND);
+  const land = L.layerGroup([
+    draw(americas, ABROAD),
+    draw(feature(states.topology, states.topology.objects.states), LAND),
+  ]);
   const stateNames = regionsOf(states.names);
   let counties = null;
   let requested = false;
