@@ -17,7 +17,8 @@ export async function assertDelivered(backend, saved, author) {
   const [attempt] = copies;
   assert.equal(attempt.serverId, author.id);
   assert.equal(attempt.outcome, saved.form.outcome);
-  assert.equal(attempt.attemptedAt, saved.photos[0].capturedAt);
+  const photoTimes = saved.photos.map(({ capturedAt }) => Date.parse(capturedAt));
+  assert.equal(Date.parse(attempt.attemptedAt), Math.min(...photoTimes));
   assert.deepEqual(
     attempt.photoIds,
     saved.photos.map(({ id }) => id),
