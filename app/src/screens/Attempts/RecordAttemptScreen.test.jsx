@@ -1,0 +1,136 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fakeCamera } from 'expo-camera';
+import { fakeLocation } from 'expo-location';
+import { act } from 'react';
+import { setOnline } from '../../../testing/fakePhone.js';
+import { launchApp, press } from '../../../testing/renderApp';
+import { finishNotServed, nearDoor, onJobDetail, openForm, takePhoto } from './testing/steps.js';
+
+test('check 3: Verified attempt', async () => {
+  const door = nearDoor();
+  await openForm(door);
+  await screen.findByText('Verified · 40 m from address · ±10 m');
+  await takePhoto();
+  await press('Flash', 'switch');
+  await takePhoto();
+  await finishNotServed(door.job);
+
+  await screen.findByText('Synced');
+  expect(screen.getByText('Verified · 40 m')).toBeOnTheScreen();
+  expect(door.stored()).toMatchObject({ status: 'in_progress', attemptCount: 1 });
+  expect(door.stored().attempts[0]).toMatchObject({ gpsVerified: true, notifyClient: true });
+  expect(fakeCamera.shots).toMatchObject([
+    { flash: 'off', shutterSound: false },
+    { flash: 'on', shutterSound: false },
+  ]);
+  expect([fakeCamera.previews, fakeLocation.watches.size]).toEqual([0, 0]);
+});
+
+test('check 4: Location denied', async () => {
+  const door = nearDoor();
+  Object.assign(fakeLocation, { status: 'undetermined', answer: 'denied' });
+  await openForm(door);
+  await screen.findByText('Unverified · location denied');
+  await takePhoto();
+  await finishNotServed(door.job);
+
+  await screen.findByText('Synced');
+  expect(door.stored().attempts).toMatchObject([
+    { deviceLat: null, deviceLng: null, gpsVerified: false, unverifiedReason: 'denied' },
+  ]);
+});
+
+test('check 5: Photo required', async () => {
+  const door = nearDoor();
+  await openForm(door);
+  await press('Not served', 'radio');
+  await press('Save');
+  await screen.findByText('At least one photo is required');
+  expect(door.standIn.requests).not.toContain('POST /api/attempts');
+
+  await takePhoto();
+  await waitFor(() => expect(screen.queryByText('At least one photo is required')).toBeNull());
+});
+
+test('check 6: Offline attempt', async () => {
+  const door = nearDoor();
+  await openForm(door);
+  await act(async () => setOnline(door.standIn, false));
+  await takePhoto();
+  await finishNotServed(door.job);
+  await screen.findByText('Waiting to upload');
+  expect(door.stored().attemptCount).toBe(0);
+
+  await act(async () => setOnline(door.standIn, true));
+  await screen.findByText('Synced');
+  expect(door.stored().attemptCount).toBe(1);
+});
+
+test('check 7: Served outcome', async () => {
+  const door = nearDoor();
+  await openForm(door);
+  await takePhoto();
+  await press('Served', 'radio');
+  await press('Save');
+  await screen.findByText('Enter the name of the person served');
+
+  await press('+ María Núñez');
+  await press('Substitute', 'radio');
+  await press('Notify client', 'switch');
+  await press('Save');
+  await screen.findByText('Synced');
+  expect(door.stored()).toMatchObject({
+    status: 'served',
+    attempts: [{ personServed: 'María Núñez', manner: 'substitute', notifyClient: false }],
+  });
+});
+
+test('details typed for Served are left out when the outcome changes', async () => {
+  const door = nearDoor();
+  await openForm(door);
+  await takePhoto();
+  await press('Served', 'radio');
+  await press('+ María Núñez');
+  await finishNotServed(door.job);
+  await screen.findByText('Synced');
+  expect(door.stored().attempts[0].personServed).toBeNull();
+});
+
+test('a draft is offered again after a kill, and saves with its own fix', async () => {
+  const door = nearDoor();
+  await openForm(door);
+  await takePhoto();
+  await userEvent.type(screen.getByLabelText('Notes'), 'Dog');
+  await press('+ Gate locked');
+  await screen.unmount();
+
+  fakeLocation.position = null;
+  await launchApp();
+  await press('Resume');
+  await screen.findByText('1 of 10');
+  await finishNotServed(door.job);
+  await screen.findByText('Synced');
+  expect(door.stored().attempts).toMatchObject([{ notes: 'Dog. Gate locked.', gpsVerified: true }]);
+});
+
+test('a morning draft is kept when the evening visit starts a new attempt', async () => {
+  const door = nearDoor();
+  await openForm(door);
+  await takePhoto();
+  await press('Not served', 'radio');
+  const realNow = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 11 * 60_000);
+  try {
+    await press('Save');
+    await screen.findByText(/^Record as .*M\?$/);
+    await userEvent.press(screen.getAllByRole('button', { name: 'Start a new attempt' }).at(-1));
+    await screen.findByText('0 of 10');
+    await takePhoto();
+    await press('Other', 'radio');
+    await press('Save');
+    await onJobDetail(door.job);
+    await screen.findByText('Draft, not saved');
+  } finally {
+    clock.mockRestore();
+  }
+});
