@@ -15,7 +15,16 @@ import { useMapSelection } from './useMapSelection.js';
 
 const USUAL_CARD_HEIGHT = 230;
 
-export function MapOfJobs({ size, jobs, filters, resultKey, onOpenJob, onRecord, ...card }) {
+export function MapOfJobs({
+  size,
+  jobs,
+  filters,
+  resultKey,
+  active,
+  onOpenJob,
+  onRecord,
+  ...card
+}) {
   const allJobs = useAllJobs();
   const { mapTilesUrl } = useSession();
   const { here, denied, locating, locate } = useLocate();
@@ -34,7 +43,7 @@ export function MapOfJobs({ size, jobs, filters, resultKey, onOpenJob, onRecord,
     () => markersOf(pins, gridFor(clusteredAt, size)),
     [pins, clusteredAt, size],
   );
-  const { shown, select, turn, close } = useMapSelection({ pins, resultKey });
+  const { shown, select, turn, close } = useMapSelection({ pins, resultKey, active });
 
   function pressMarker(marker) {
     if (marker.kind === 'pin') {
