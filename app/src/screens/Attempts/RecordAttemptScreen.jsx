@@ -39,7 +39,7 @@ function LoadedScreen({ navigation, route: { params } }) {
       <AttemptForm
         key={draft.id}
         draft={hasPhotos ? draft : { ...draft, job }}
-        resumed={start.photos.length > 0}
+        resumed={hasPhotos && start.photos.some(({ id }) => id === draft.photos[0].id)}
         onStartNew={isOpen ? () => setStart(drafts.blank(job)) : undefined}
       />
     );

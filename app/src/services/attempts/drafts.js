@@ -104,8 +104,9 @@ export function createDrafts({ kept, queue, feed, compress, newId, onChange }) {
       }
     },
 
+    // In a browser another tab may have saved this draft, and its photos then belong to the queue.
     async removePhoto(id, photoId) {
-      if (isEditable(id)) await photos.remove(id, photoId);
+      if (!(await queue.has(id)) && isEditable(id)) await photos.remove(id, photoId);
     },
 
     /** Resolves to whether this call stored the attempt. If it failed, the draft says why. */
@@ -127,7 +128,7 @@ export function createDrafts({ kept, queue, feed, compress, newId, onChange }) {
       await photos.settle(id);
       photos.release(id);
       await files.removeOriginals(id);
-      await files.removePhotos(id);
+      if (!(await queue.has(id))) await files.removePhotos(id);
     },
 
     stop: photos.releaseAll,

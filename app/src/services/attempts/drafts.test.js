@@ -102,6 +102,15 @@ test('discarding leaves nothing behind, even during compression', async (t) => {
   assert.deepEqual([door.files(), door.disk.values.size, door.gps.watches.size], [[], 0, 0]);
 });
 
+test('a stale copy of a draft that was saved elsewhere cannot delete its photos', async (t) => {
+  const door = await standAtDoor(t).launch();
+  await door.shoot();
+  await door.queue.save({ id: door.blank.id });
+  await door.drafts.removePhoto(door.blank.id, door.draft().photos[0].id);
+  await door.drafts.discard(door.blank.id);
+  assert.deepEqual(door.files(), ['small shot']);
+});
+
 test('after a kill at any step, a photo on disk is in one draft or one attempt', async (t) => {
   const door = standAtDoor(t);
   const outcomes = new Set();

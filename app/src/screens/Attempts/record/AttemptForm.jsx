@@ -32,7 +32,6 @@ export function AttemptForm({ draft, resumed, onStartNew }) {
     setLateValues(null);
     if (!(await drafts.save(id, values))) return;
     guard.lift();
-    Keyboard.dismiss();
     navigation.popTo('JobDetail', { jobId: job.id });
     showToast(t('record.saved'));
   }
@@ -40,9 +39,8 @@ export function AttemptForm({ draft, resumed, onStartNew }) {
   const form = useAttemptForm(draft, {
     onEdit: (change) => drafts.edit(draft, change),
     onSubmit(values) {
-      if (!isClosed(photos, Date.now())) return save(values);
       Keyboard.dismiss();
-      return setLateValues(values);
+      return isClosed(photos, Date.now()) ? setLateValues(values) : save(values);
     },
   });
 
@@ -76,14 +74,14 @@ export function AttemptForm({ draft, resumed, onStartNew }) {
         onStartNew={onStartNew}
         onLayout={({ nativeEvent }) => setFieldsTop(nativeEvent.layout.height)}
       />
-      {resumed && photos.length > 0 && (
+      {resumed && (
         <Notice
           icon="history"
           text={t('record.resumed', { time: startTime(photos) })}
           style={styles.flush}
         />
       )}
-      <View style={styles.fields}>
+      <View style={[styles.fields, draft.saving && styles.locked]}>
         <FieldError error={form.errors.photoIds} />
         <AttemptFields
           job={job}
@@ -109,6 +107,8 @@ export function AttemptForm({ draft, resumed, onStartNew }) {
 
 const styles = StyleSheet.create({
   content: { gap: 0, padding: 0, paddingBottom: 0 },
+  // Save may wait for a photo, and would not include a change made meanwhile.
+  locked: { pointerEvents: 'none' },
   flush: { borderRadius: 0 },
   fields: { gap: space.sm, paddingHorizontal: space.md, paddingTop: 10, paddingBottom: space.xs },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { isClosed } from '../../../../../domain/attempts/draftRules.js';
+import { isCapturing, isClosed } from '../../../../../domain/attempts/draftRules.js';
 import { t } from '../../../core/i18n.js';
 import { space } from '../../../core/theme.js';
 import { useClockCheck } from '../../../hooks/useClockCheck.js';
@@ -15,7 +15,7 @@ const HEIGHT_SHARE = 0.36;
 /** The location strip over the camera, or over the reason why it takes no photos. */
 export function CameraPane({ draft, address, onCapture, onReview, onStartNew, onLayout }) {
   const { height } = useWindowDimensions();
-  const closed = useClockCheck((now) => isClosed(draft.photos, now));
+  const closed = useClockCheck((now) => isClosed(draft.photos, now) && !isCapturing(draft.photos));
   const photos = <RecentPhotos draft={draft} onOpen={onReview} />;
 
   return (

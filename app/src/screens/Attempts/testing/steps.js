@@ -28,6 +28,8 @@ export const shutter = () => screen.getByRole('button', { name: 'Take photo' });
 
 export async function takePhoto() {
   await waitFor(() => expect(shutter()).toBeEnabled());
+  // A phone reports its position every second, however long a test takes.
+  if (fakeLocation.position) await act(async () => fakeLocation.moveTo(fakeLocation.position));
   await press('Take photo');
 }
 
