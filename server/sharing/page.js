@@ -37,6 +37,15 @@ async function requireSharedPhoto({ db }, share, id) {
   throw notFound('photo');
 }
 
+// A page asks for all its photos at once. Stamped together they would take every worker thread,
+// and uploads from the field would wait behind them.
+let lastStamp = Promise.resolve();
+function stampInTurn(context, photo) {
+  const stamp = () => stampedPhoto(context, photo);
+  lastStamp = lastStamp.then(stamp, stamp);
+  return lastStamp;
+}
+
 export function sharePageRoutes(app, context) {
   app.get('/share/:token', async ({ params }, reply) => {
     const share = await requireShare(context, params.token);
@@ -53,10 +62,14 @@ export function sharePageRoutes(app, context) {
     });
   });
 
-  app.get('/share/:token/photos/:id', PHOTO_OPTIONS, async ({ params }, reply) => {
+  app.get('/share/:token/photos/:id', PHOTO_OPTIONS, async ({ params, headers }, reply) => {
     const share = await requireShare(context, params.token);
     if (hasExpired(context, share)) throw new Refusal(410, 'expired', 'This link has expired.');
     const photo = await requireSharedPhoto(context, share, params.id);
-    return sendBytes(reply, await stampedPhoto(context, photo));
+    // A browser keeps its copy, but must ask again each time, so that expiry still holds.
+    const etag = `"${photo.id}"`;
+    reply.headers({ etag, 'cache-control': 'private, no-cache' });
+    if (headers['if-none-match'] === etag) return reply.code(304).send();
+    return sendBytes(reply, await stampInTurn(context, photo));
   });
 }

@@ -8,7 +8,7 @@ let time = Date.now();
 const backend = await startTestBackend({ now: () => time });
 after(backend.stop);
 
-const open = (path) => backend.call(null, 'GET', path);
+const open = (path, headers) => backend.call(null, 'GET', path, undefined, headers);
 const photoPath = (share, attempt) => `${share.path}/photos/${attempt.photoIds[0]}`;
 
 const job = await backend.addJob({ description: '<b>Summons</b>', instructions: 'Gate code 4471' });
@@ -65,9 +65,12 @@ test('the page and its photos expire after 30 days', async () => {
   const share = await addShare(backend, job, { attemptIds: [ticked.id], includePhotos: true });
   time += 30 * DAY_MS - 1;
   assert.equal((await open(share.path)).status, 200);
+  const { etag } = (await open(photoPath(share, ticked))).headers;
+  const reopenPhoto = () => open(photoPath(share, ticked), { 'if-none-match': etag });
+  assert.equal((await reopenPhoto()).status, 304);
   time += 1;
   const { status, body } = await open(share.path);
-  assert.deepEqual([status, (await open(photoPath(share, ticked))).status], [410, 410]);
+  assert.deepEqual([status, (await reopenPhoto()).status], [410, 410]);
   assert.match(body, /has expired/);
   assert.ok(!body.includes(job.number));
 });

@@ -14,14 +14,21 @@ onAccountChange(() => {
   useOffersStore.setState(NOTHING_LOADED);
 });
 
+// Only an offer's answer ever changes. One that is as it was keeps its object, and so its card.
+function withLoaded({ offers, offerUrl }) {
+  const known = new Map(useOffersStore.getState().offers?.map((offer) => [offer.id, offer]));
+  const reuse = (offer) => {
+    const old = known.get(offer.id);
+    return old?.state === offer.state && old.answerMail === offer.answerMail ? old : offer;
+  };
+  return { offers: offers.map(reuse), offerUrl, error: null };
+}
+
 export async function loadOffers() {
   const mine = ++generation;
   const next = await currentAccount()
     .api.getOffers()
-    .then(
-      (inbox) => ({ ...inbox, error: null }),
-      (error) => ({ error }),
-    );
+    .then(withLoaded, (error) => ({ error }));
   if (mine === generation) useOffersStore.setState(next);
 }
 
