@@ -3,13 +3,11 @@ import { affidavitFacts } from '../../../domain/affidavit/facts.js';
 import { clock } from '../services/device/clock.js';
 import { newId } from '../services/device/ids.js';
 import { draftAffidavit } from '../services/documents/affidavitDraft.js';
+import { buildPdf } from '../services/pdf/buildPdf';
 import { currentAccount } from '../store/runtime.js';
 import { useLoadedOnline } from './useLoadedOnline.js';
 import { useSession } from './useSession.js';
 import { useToday } from './useToday.js';
-
-const buildPdf = async (content) =>
-  (await import('../services/pdf/bundledAffidavitPdf.js')).buildPdf(content);
 
 /** The `facts` to state, and their `draft` once the PDF is made. New `content` makes a new draft. */
 export function useAffidavitDraft(job, answers) {
