@@ -1,0 +1,167 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { fakeLocation } from 'expo-location';
+import { AccessibilityInfo, BackHandler, Linking, Platform } from 'react-native';
+import { fakeMap } from 'react-native-maps';
+import { JOB_STATUSES } from '../../../../domain/jobs/status.js';
+import { jobAt, MISSION, NOWHERE, offset } from '../../../../domain/map/testing/places.js';
+import { MARKER_IMAGES } from '../../../generated/markers.js';
+import { freshPhone } from '../../../testing/fakePhone.js';
+import { press, renderApp } from '../../../testing/renderApp';
+import { lookName, roundedLook } from '../../core/markerLooks.js';
+import { currentAccount } from '../../store/runtime.js';
+
+const NEW_YORK = { lat: 40.75, lng: -73.99 };
+
+let standIn;
+beforeEach(() => {
+  standIn = freshPhone();
+  Constants.expoConfig.extra.hasMapsKey[Platform.OS] = true;
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+});
+
+const addJob = (recipientName, place, status = 'pending') =>
+  standIn.addJob({ recipientName, status, addresses: jobAt(place).addresses });
+
+const layOut = async (layout) =>
+  fireEvent(await screen.findByTestId('jobs-map'), 'layout', { nativeEvent: { layout } });
+
+async function openMap() {
+  await renderApp(standIn);
+  await press('Map', 'tab');
+  await layOut(fakeMap.size);
+}
+
+const markers = () => screen.queryAllByTestId('map-marker');
+const imageOf = ({ props }) => /(\w+)\.png/.exec(props.image.testUri)[1];
+const expectImages = (...names) =>
+  waitFor(() => expect(markers().map(imageOf).sort()).toEqual(names.sort()));
+const tapMarker = (image) => fireEvent.press(markers().find((one) => imageOf(one) === image));
+
+test('pins are images of their status, and an address with only an area is hollow', async () => {
+  addJob('Ana Ruiz', MISSION);
+  addJob('Bo Chen', offset(400, 0), 'in_progress');
+  addJob('Cy Diaz', { ...NOWHERE, area: offset(0, 400) });
+  addJob('Di Egan', NOWHERE);
+  await openMap();
+  await expectImages('pin_pending', 'pin_in_progress', 'pin_pending_approximate');
+  expect(markers().map(({ props }) => props.title)).toEqual([undefined, undefined, undefined]);
+});
+
+test("a cluster's image rounds its count, its spoken name does not, and a tap opens it", async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+  for (let index = 0; index < 11; index += 1) addJob(`Tenant ${index}`, MISSION);
+  addJob('Bo Chen', offset(400, 0), 'served');
+  addJob('Far Away', NEW_YORK);
+  await openMap();
+  await expectImages('cluster_1_0_1_0_0_of10up', 'pin_pending');
+  await waitFor(() =>
+    expect(markers().map(({ props }) => props.title)).toContain('12 jobs: 11 Pending, 1 Served. Zoom in'),
+  );
+
+  await tapMarker('cluster_1_0_1_0_0_of10up');
+  await expectImages('pin_pending_of10up', 'pin_served');
+});
+
+test('every marker that the model can make has an image', () => {
+  for (const count of [1, 2, 4, 5, 9, 10, 19, 20, 99, 100, 999, 10_000]) {
+    for (const held of JOB_STATUSES.map((_, index) => JOB_STATUSES.slice(index, index + count))) {
+      const mix = Object.fromEntries(JOB_STATUSES.map((key) => [key, held.includes(key) ? count : 0]));
+      const pin = { kind: 'pin', count, status: held[0], approximate: count % 2 === 0 };
+      const looks = [roundedLook({ kind: 'cluster', count, mix }), roundedLook(pin), roundedLook(pin, pin)];
+      for (const look of looks) expect(MARKER_IMAGES[lookName(look)]()).toBeTruthy();
+    }
+  }
+});
+
+test('the card pages through a building, navigates, and closes at a tap on the ground', async () => {
+  const door = { ...MISSION, line1: '2650 Folsom St' };
+  addJob('Ana Ruiz', door, 'served');
+  addJob('Bo Chen', door);
+  await openMap();
+  await expectImages('pin_pending_of2');
+  await tapMarker('pin_pending_of2');
+  await screen.findByText('1 of 2 at this address');
+  await expectImages('pin_pending_selected');
+
+  await press('Next job');
+  expect(screen.getByRole('button', { name: /^Ana Ruiz, Served/ })).toBeOnTheScreen();
+  await expectImages('pin_served_selected');
+
+  Linking.openURL.mockResolvedValue(true);
+  await press('Navigate');
+  const host = Platform.select({ ios: 'maps.apple.com', android: 'www.google.com' });
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringMatching(`^https://${host}/.*=37.759900,-122.414800&`),
+  );
+
+  await act(fakeMap.tapGround);
+  expect(screen.queryByText('2 of 2 at this address')).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  test('Back closes the card rather than the app', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    addJob('Ana Ruiz', MISSION);
+    await openMap();
+    await expectImages('pin_pending');
+    await tapMarker('pin_pending');
+    const [, onBack] = listen.mock.lastCall;
+    await act(() => expect(onBack()).toBe(true));
+    await expectImages('pin_pending');
+  });
+}
+
+test('the map waits for a size, and a search made while it loads is framed once it is ready', async () => {
+  fakeMap.slow = true;
+  addJob('Ana Ruiz', MISSION);
+  addJob('Bo Chen', NEW_YORK, 'served');
+  await renderApp(standIn);
+  await press('Map', 'tab');
+  await layOut({ width: 0, height: 0 });
+  expect(screen.queryByTestId('map')).toBeNull();
+
+  await layOut(fakeMap.size);
+  expect(fakeMap.camera.lng).toBeCloseTo(MISSION.lng, 2);
+  await userEvent.type(screen.getByLabelText('Search jobs'), 'chen');
+  await act(fakeMap.finishLoading);
+  await waitFor(() => expect(fakeMap.camera.lng).toBeCloseTo(NEW_YORK.lng, 2));
+  await expectImages('pin_served');
+});
+
+test('markers follow a pan, and a sync recolours them without moving the map', async () => {
+  addJob('Ana Ruiz', MISSION);
+  const far = addJob('Bo Chen', NEW_YORK, 'served');
+  await openMap();
+  await expectImages('pin_pending');
+  const panned = { ...NEW_YORK, zoom: 13.3 };
+  await act(() => fakeMap.moveTo(panned));
+  await expectImages('pin_served');
+
+  standIn.changeJob(far.id, { status: 'canceled' });
+  await act(() => currentAccount().syncNow());
+  await expectImages('pin_canceled');
+  expect(fakeMap.camera).toBe(panned);
+});
+
+test('location is asked for only at a tap, which centres the map on the user', async () => {
+  Object.assign(fakeLocation, { status: 'undetermined', position: NEW_YORK });
+  addJob('Ana Ruiz', MISSION);
+  await openMap();
+  await expectImages('pin_pending');
+  expect([fakeLocation.prompts, fakeMap.props.showsUserLocation]).toEqual([0, false]);
+
+  await press('My location');
+  await waitFor(() => expect(fakeMap.camera).toMatchObject(NEW_YORK));
+  expect([fakeLocation.prompts, fakeMap.props.showsUserLocation]).toEqual([1, true]);
+  expect(fakeLocation.watches.size).toBe(0);
+});
+
+test('a build with no Maps key explains itself instead of mounting the map', async () => {
+  Constants.expoConfig.extra.hasMapsKey[Platform.OS] = false;
+  addJob('Ana Ruiz', MISSION);
+  await renderApp(standIn);
+  await press('Map', 'tab');
+  await screen.findByText('The map is not set up');
+  expect(screen.queryByTestId('map')).toBeNull();
+});
