@@ -21,33 +21,43 @@ const allows = (access) => access === 'granted' || access === 'approximate';
  */
 export const useHereStore = create(() => ({ here: null, denied: false }));
 
-let reading = null;
-let following = false;
+let stopWatching = () => {};
+let waiting = [];
 
+function endReading(fix) {
+  stopWatching();
+  waiting.forEach((resolve) => resolve(fix));
+  waiting = [];
+}
+
+/** Each call starts the watch and its time limit afresh, and all who wait share the answer. */
 function readFix() {
-  reading ??= new Promise((resolve) => {
-    const timer = setTimeout(() => finish(null), FIX_TIMEOUT_MS);
-    const stop = watchLocation(
-      (fix) => Date.now() - fix.time <= MAX_FIX_AGE_MS && finish(fix),
-      () => finish(null),
-    );
-    function finish(fix) {
-      clearTimeout(timer);
-      stop();
-      reading = null;
-      resolve(fix);
-    }
-  });
-  return reading;
+  stopWatching();
+  const timer = setTimeout(() => endReading(null), FIX_TIMEOUT_MS);
+  const stop = watchLocation(
+    (fix) => Date.now() - fix.time <= MAX_FIX_AGE_MS && endReading(fix),
+    () => endReading(null),
+  );
+  stopWatching = () => {
+    stopWatching = () => {};
+    clearTimeout(timer);
+    stop();
+  };
+  return new Promise((resolve) => waiting.push(resolve));
+}
+
+function forget(access) {
+  useHereStore.setState({ here: null, denied: access !== 'undetermined' });
+  return null;
 }
 
 async function update(access) {
-  if (!allows(access)) {
-    useHereStore.setState({ here: null, denied: access !== 'undetermined' });
-    return null;
-  }
+  if (!allows(access)) return forget(access);
   useHereStore.setState({ denied: false });
   const fix = await readFix();
+  // A browser may refuse only once the watch has begun.
+  const accessNow = fix === null ? await getLocationAccess() : access;
+  if (!allows(accessNow)) return forget(accessNow);
   const { here } = useHereStore.getState();
   if (fix === null || (here && metresBetween(here, fix) < LEAST_MOVE_M)) return here;
   const moved = { lat: fix.lat, lng: fix.lng };
@@ -61,10 +71,25 @@ export const refreshHere = async () => update(await getLocationAccess());
 /** As `refreshHere`, but asks for permission first. */
 export const locateHere = async () => update(await requestLocationAccess());
 
-/** Reads the position now, and whenever the app returns, as it does after each drive. */
+let followers = 0;
+let foreground;
+
+/**
+ * Reads the position now, and whenever the app returns, as it does after each drive. Returns a
+ * function to stop; when no screen follows any more, the position is forgotten.
+ */
 export function followHere() {
-  if (following) return;
-  following = true;
-  AppState.addEventListener('change', (state) => state === 'active' && refreshHere());
-  refreshHere();
+  if (followers++ === 0) {
+    foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && refreshHere(),
+    );
+    refreshHere();
+  }
+  return () => {
+    if (--followers > 0) return;
+    foreground.remove();
+    endReading(null);
+    useHereStore.setState(useHereStore.getInitialState());
+  };
 }
