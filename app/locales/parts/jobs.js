@@ -4,7 +4,6 @@ export default {
     tomorrow: 'Tomorrow',
     overdue_one: '{{days}} day overdue',
     overdue_other: '{{days}} days overdue',
-    spoken: 'Due {{when}}',
   },
   jobCard: {
     noAttempts: 'No attempts',

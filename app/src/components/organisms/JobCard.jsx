@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { acceptsAttempts } from '../../../../domain/jobs/status.js';
-import { descriptionSnippet } from '../../../../domain/search/highlight.js';
 import { t } from '../../core/i18n.js';
 import { STATUS_LOOKS } from '../../core/statuses.js';
 import { TOUCH_TARGET, colors, radius, shadows, space } from '../../core/theme.js';
@@ -20,8 +19,11 @@ import { jobCardFacts } from './jobCardFacts.js';
  */
 export function JobCard({ job, words = [], onPress, onRecord, ...context }) {
   const { color, tint } = STATUS_LOOKS[job.status];
-  const { place, attempts, assignee, upload, spoken } = jobCardFacts({ job, ...context });
-  const snippet = descriptionSnippet(job, words);
+  const { place, snippet, attempts, assignee, upload, spoken } = jobCardFacts({
+    job,
+    words,
+    ...context,
+  });
   const showsCamera = Boolean(onRecord) && acceptsAttempts(job.status);
 
   return (

@@ -1,5 +1,6 @@
 import { streetLine } from '../../../../domain/geo/address.js';
 import { nearestAddress } from '../../../../domain/jobs/order.js';
+import { descriptionSnippet } from '../../../../domain/search/highlight.js';
 import { formatMiles } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { describeDue } from '../molecules/DueLabel';
@@ -32,22 +33,23 @@ function describeUpload(job) {
 }
 
 /** The words on a job's card, and all of them as one `spoken` sentence. */
-export function jobCardFacts({ job, addresses, today, here, showAssignee }) {
+export function jobCardFacts({ job, words, addresses, today, here, showAssignee }) {
   const place = describePlace(job, addresses?.length ? addresses : job.addresses, here);
   const attempts = describeAttempts(job.attemptCount);
   const assignee = showAssignee ? (job.assigneeName ?? t('jobCard.unassigned')) : null;
   const upload = describeUpload(job);
-  const due = describeDue(job, today);
+  const snippet = descriptionSnippet(job, words);
   const spoken = [
     job.recipientName,
     t(`status.${job.status}`),
     job.number,
     job.serviceType,
     place,
-    due.overdue ? due.text : t('due.spoken', { when: due.text }),
+    snippet,
+    describeDue(job, today).text,
     attempts,
     assignee,
     upload?.label,
   ];
-  return { place, attempts, assignee, upload, spoken: spoken.filter(Boolean).join(', ') };
+  return { place, snippet, attempts, assignee, upload, spoken: spoken.filter(Boolean).join(', ') };
 }

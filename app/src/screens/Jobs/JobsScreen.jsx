@@ -8,6 +8,7 @@ import { DraftReminder } from '../Attempts/DraftReminder';
 import { SearchControls } from './controls/SearchControls';
 import { SyncMark } from './controls/SyncMark';
 import { JobResults } from './JobResults';
+import { KeepSizeWhenCovered } from './list/KeepSizeWhenCovered';
 
 function Banner() {
   return (
@@ -34,6 +35,7 @@ export function JobsScreen({ navigation }) {
       actions={<SyncMark onPress={() => navigation.navigate('Unsent')} />}
       banner={<Banner />}
     >
+      <KeepSizeWhenCovered />
       {search.restored && (
         <>
           <SearchControls search={search} onOpenFilters={openFilters} />

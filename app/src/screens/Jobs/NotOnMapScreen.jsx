@@ -11,6 +11,7 @@ import { useJobResults } from '../../hooks/useJobResults.js';
 import { useJobSearch } from '../../hooks/useJobSearch.js';
 import { useToday } from '../../hooks/useToday.js';
 import { JobList } from './list/JobList';
+import { KeepSizeWhenCovered } from './list/KeepSizeWhenCovered';
 import { useCardProps } from './useCardProps.js';
 
 /** The jobs that match the search and filters, but have no pin. */
@@ -23,6 +24,7 @@ export function NotOnMapScreen({ navigation }) {
 
   return (
     <Screen title={t('jobs.notOnMap.title')} scroll={false} onBack={navigation.goBack}>
+      <KeepSizeWhenCovered />
       {jobs.length === 0 ? (
         <EmptyState icon="map-check-outline" title={t('jobs.notOnMap.none')} />
       ) : (

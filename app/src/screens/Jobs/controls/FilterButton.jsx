@@ -7,26 +7,28 @@ import { layout } from '../../../styles/layout.js';
 
 export function FilterButton({ count, onPress }) {
   return (
-    <IconButton
-      icon="filter-variant"
-      label={t('filters.title')}
-      accessibilityHint={count > 0 ? t('filters.active', { count }) : undefined}
-      onPress={onPress}
-    >
+    <View>
+      <IconButton
+        icon="filter-variant"
+        label={t('filters.title')}
+        accessibilityHint={count > 0 ? t('filters.active', { count }) : undefined}
+        onPress={onPress}
+      />
       {count > 0 && (
-        <View testID="filter-badge" style={[layout.centered, styles.badge]}>
+        <View aria-hidden testID="filter-badge" style={[layout.centered, styles.badge]}>
           <Text variant="caption" weight="bold" color="onPrimary" maxFontSizeMultiplier={1.2}>
             {count}
           </Text>
         </View>
       )}
-    </IconButton>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
+    pointerEvents: 'none',
     top: 2,
     right: 2,
     minWidth: 18,
