@@ -3,9 +3,11 @@ import { read } from 'read';
 import { CommandError } from './CommandError.js';
 
 const ask = (prompt) =>
-  read({ prompt, silent: true, output: process.stderr }).catch(() => {
-    throw new CommandError('\nCanceled. Nothing was changed.');
-  });
+  read({ prompt, silent: true, output: process.stderr })
+    .catch(() => {
+      throw new CommandError('Canceled. Nothing was changed.');
+    })
+    .finally(() => process.stderr.write('\n'));
 
 async function firstLineOfInput() {
   for await (const line of createInterface({ input: process.stdin })) return line;

@@ -94,7 +94,10 @@ test('a fault found after hundreds of good rows undoes them, and is said once', 
     ...row,
     assignee_email: index < 600 ? '' : 'Bo',
   }));
-  await assert.rejects(load(rows), /Rows 602-611: assignee_email "Bo" is not a user/);
+  await assert.rejects(
+    load(rows),
+    /Row 602: assignee_email "Bo" is not a user.*\n +Also rows 603-611/,
+  );
   assert.deepEqual(await jobs(), []);
 });
 

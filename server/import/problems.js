@@ -16,7 +16,10 @@ function asRanges(rows) {
   return ranges.map(({ first, last }) => (first === last ? first : `${first}-${last}`)).join(', ');
 }
 
-/** One line for each `{ row, text }`, in row order. A fault that many rows share gets one line. */
+const describeShared = (text, [first, ...others]) =>
+  `Row ${first.row}: ${text}\n  Also rows ${asRanges(others.map(({ row }) => row))}.`;
+
+/** A line for each `{ row, text }`, in row order. A fault that many rows share is said once. */
 export function describeRows(problems) {
   const groups = groupRows(
     problems.toSorted((a, b) => a.row - b.row),
@@ -25,7 +28,7 @@ export function describeRows(problems) {
   return [...groups]
     .flatMap(([text, same]) =>
       same.length > LISTED_APART
-        ? [{ row: same[0].row, line: `Rows ${asRanges(same.map(({ row }) => row))}: ${text}` }]
+        ? [{ row: same[0].row, line: describeShared(text, same) }]
         : same.map(({ row }) => ({ row, line: `Row ${row}: ${text}` })),
     )
     .sort((a, b) => a.row - b.row)
