@@ -2,7 +2,7 @@ import { setImmediate as tick } from 'node:timers/promises';
 
 /**
  * Holds every storage call and request until a test lets it go. So a test waits on no timer, can
- * stop at any await, and repeats exactly. `pick(count)` chooses among those that wait.
+ * stop at any await, and sets the order itself. `pick(count)` chooses among those that wait.
  */
 export function createScheduler(pick = () => 0) {
   const waiting = [];
