@@ -13,9 +13,10 @@ function installBrowser() {
     query: async () => ({ state: fakeLocation.status.replace('undetermined', 'prompt') }),
   };
   const geolocation = {
-    getCurrentPosition(_onFix, onError) {
+    getCurrentPosition(_onFix, onError, { timeout }) {
+      if (timeout === 0) return onError(TIMEOUT);
       if (fakeLocation.status === 'undetermined') fakeLocation.status = fakeLocation.answer;
-      onError(fakeLocation.status === 'denied' ? DENIAL : TIMEOUT);
+      return onError(fakeLocation.status === 'denied' ? DENIAL : TIMEOUT);
     },
     watchPosition(onFix, onError, { maximumAge, enableHighAccuracy }) {
       expect([maximumAge, enableHighAccuracy]).toEqual([0, true]);

@@ -9,13 +9,13 @@ const isDenial = (error) => error.code === error.PERMISSION_DENIED;
 export const getLocationAccess = async () =>
   ACCESS[(await navigator.permissions.query({ name: 'geolocation' })).state];
 
-// A timeout of 0 ends the call as soon as the user has answered the prompt.
+// The timeout runs from the user's answer. With 0, Chromium would time out without asking.
 export const requestLocationAccess = () =>
   new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(
       () => resolve('granted'),
       (error) => resolve(isDenial(error) ? 'denied' : 'granted'),
-      { timeout: 0 },
+      { timeout: 1 },
     );
   });
 
