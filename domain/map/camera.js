@@ -58,8 +58,8 @@ export function firstView(pins, size) {
 }
 
 /** Frames a cluster's pins, always closer than before. */
-export const zoomInto = (cluster, camera, size) =>
-  frame([...cluster.eachPin()], size, {
+export const zoomInto = (pins, camera, size) =>
+  frame(pins, size, {
     minZoom: Math.min(zoomLevel(camera.zoom) + 1, MAX_ZOOM),
     maxZoom: MAX_ZOOM,
   });

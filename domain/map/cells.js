@@ -14,6 +14,8 @@ function rankOf({ count, column, row }) {
   return sizeClass * 4 + (column & 1) * 2 + (row & 1);
 }
 
+const NO_JOBS = JOB_STATUSES.map(() => 0);
+
 const emptyCell = (slot, column, row) => ({
   count: 0,
   sumX: 0,
@@ -21,7 +23,7 @@ const emptyCell = (slot, column, row) => ({
   last: -1,
   // Jobs with one address are counted as they come. The pins of others wait in `repeatable`,
   // since two of them may end in one marker.
-  tally: JOB_STATUSES.map(() => 0),
+  tally: NO_JOBS.slice(),
   repeatable: [],
   host: null,
   slot,
@@ -59,7 +61,7 @@ const gapBetween = (a, b) =>
   Math.hypot(a.sumX / a.count - b.sumX / b.count, a.sumY / a.count - b.sumY / b.count);
 
 /**
- * Groups the pins of a view, as `{ key, x, y, cells, eachPin() }`. No two groups stand closer than
+ * Groups the pins of a view, as `{ key, x, y, cells, everyPin(test) }`. No two groups stand closer than
  * MARKER_SPACING_PX.
  */
 export function groupPins(pins, grid) {
@@ -89,21 +91,24 @@ export function groupPins(pins, grid) {
     const rank = rankOf(cell);
     let nearest = spacing;
     let host = cell;
-    for (const step of neighbours) {
-      const other = cells[cell.slot + step];
+    for (let nth = 0; nth < neighbours.length; nth += 1) {
+      const other = cells[cell.slot + neighbours[nth]];
       if (!other || rankOf(other) <= rank) continue;
       const gap = gapBetween(cell, other);
-      if (gap < nearest && hostOf(other) === other) [nearest, host] = [gap, other];
+      if (gap >= nearest || hostOf(other) !== other) continue;
+      nearest = gap;
+      host = other;
     }
     cell.host = host;
     return host;
   }
 
-  function* pinsIn(members) {
-    for (const { last } of members) {
-      for (let index = last; index >= 0; index = earlier[index]) yield pins[index];
-    }
-  }
+  const everyPinIn = (members) => (passes) =>
+    members.every(({ last }) => {
+      let index = last;
+      while (index >= 0 && passes(pins[index])) index = earlier[index];
+      return index < 0;
+    });
 
   const groups = [];
   for (let down = MARGIN; down < rows - MARGIN; down += 1) {
@@ -113,13 +118,13 @@ export function groupPins(pins, grid) {
       const guests = neighbours
         .map((step) => cells[cell.slot + step])
         .filter((other) => other !== null && hostOf(other) === cell);
-      const members = [cell, ...guests];
+      const members = [cell].concat(guests);
       groups.push({
         key: `${grid.level}/${cell.column}/${cell.row}`,
         x: cell.sumX / cell.count,
         y: cell.sumY / cell.count,
         cells: members,
-        eachPin: () => pinsIn(members),
+        everyPin: everyPinIn(members),
       });
     }
   }

@@ -9,7 +9,7 @@ const MARKER_DISCS = { pin: { lift: 22, radius: 20 }, cluster: { lift: 0, radius
 
 // On the place itself, else below or above the marker that stands there.
 const DROPS = [0, 14, 34, -34];
-// Places this close are one place on screen, which takes the name of the most important.
+// Places of one kind that are this close share the name of the most important.
 const ONE_PLACE = 64;
 
 const STREET_STEP = 24;
@@ -67,7 +67,10 @@ export function placeLabels(landmarks, markers, camera, size) {
 
   const labels = [];
   const hasNamedNeighbour = (place) =>
-    labels.some(({ landmark }) => !landmark.ends && gap(landmark, place) * scale < ONE_PLACE);
+    labels.some(
+      ({ landmark }) =>
+        !landmark.ends && landmark.kind === place.kind && gap(landmark, place) * scale < ONE_PLACE,
+    );
   for (const landmark of landmarks) {
     if (!landmark.ends && hasNamedNeighbour(landmark)) continue;
     const width = (landmark.name.length - 1) * LETTER_WIDTH * (landmark.stretch ?? 1) + 1;

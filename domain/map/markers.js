@@ -20,29 +20,35 @@ function countJobs(cells) {
   return { mix, count: count + repeatable.size };
 }
 
-function isOneBuilding({ x, y, eachPin }, lat) {
+function isOneBuilding({ x, y, everyPin }, lat) {
   const reach = ONE_BUILDING_M / worldMetres(lat);
-  for (const pin of eachPin()) if (Math.hypot(pin.x - x, pin.y - y) > reach) return false;
-  return true;
+  return everyPin((pin) => Math.hypot(pin.x - x, pin.y - y) <= reach);
+}
+
+/** A cluster may hold thousands of pins, so they are listed only on demand. */
+export function pinsIn({ everyPin }) {
+  const pins = [];
+  everyPin((pin) => pins.push(pin));
+  return pins.reverse();
 }
 
 function toMarker(group, level) {
-  const { key, x, y, eachPin } = group;
+  const { key, x, y, everyPin } = group;
   const { lat, lng } = unproject(group);
   const { count, mix } = countJobs(group.cells);
   // At the closest zoom nothing can be split further, so every job is reached by paging.
   if (level < MAX_ZOOM && !isOneBuilding(group, lat)) {
-    return { kind: 'cluster', key, x, y, lat, lng, count, mix, eachPin };
+    return { kind: 'cluster', key, x, y, lat, lng, count, mix, everyPin };
   }
-  const pins = [...eachPin()].reverse();
+  const pins = pinsIn(group);
   const status = JOB_STATUSES.find((each) => mix[each] > 0);
   const approximate = pins.every((pin) => pin.approximate);
   const place = { key: pins[0].address.id, pins, status, approximate };
-  return { kind: 'pin', x, y, lat, lng, count, mix, eachPin, ...place };
+  return { kind: 'pin', x, y, lat, lng, count, mix, everyPin, ...place };
 }
 
 /**
- * The markers of a view: `{ key, kind, lat, lng, x, y, count, mix, eachPin() }`, where `mix` counts
+ * The markers of a view: `{ key, kind, lat, lng, x, y, count, mix, everyPin(test) }`, where `mix` counts
  * jobs by status. A 'cluster' splits when zoomed into. A 'pin' is one place, and also has
  * `pins`, `approximate` and the `status` that most needs a visit.
  */

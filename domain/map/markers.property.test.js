@@ -5,7 +5,7 @@ import { NO_FILTERS } from '../filters/filters.js';
 import { JOB_STATUSES } from '../jobs/status.js';
 import { MAX_ZOOM, MIN_ZOOM, screenPosition, zoomInto } from './camera.js';
 import { gridFor, MARKER_SPACING_PX, MAX_MARKERS } from './grid.js';
-import { markersOf } from './markers.js';
+import { markersOf, pinsIn } from './markers.js';
 import { pinsOf } from './pins.js';
 import { project, unproject, worldPixels } from './projection.js';
 import { selectMarker } from './selection.js';
@@ -60,8 +60,6 @@ const scenes = fc
   });
 
 const check = (property, ...more) => fc.assert(fc.property(scenes, ...more, property), RUNS);
-
-const pinsIn = (marker) => [...marker.eachPin()];
 
 function isInView(point, camera, size) {
   const { x, y } = screenPosition(point, camera, size);
@@ -135,7 +133,7 @@ test('taps alone reach any job of any marker', () => {
         assert.ok(selectMarker(marker).addressIds.some((id) => ofJob.includes(id)));
         return;
       }
-      const closer = zoomInto(marker, view, size);
+      const closer = zoomInto(pinsIn(marker), view, size);
       assert.ok(closer.zoom > view.zoom);
       [view, shown] = [closer, markersOf(pins, gridFor(closer, size))];
     }

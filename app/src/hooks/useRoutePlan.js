@@ -34,6 +34,7 @@ export function useRoutePlan() {
     ...plan,
     ready,
     here,
+    awaitsPosition: !positionIsFresh,
     locating,
     locate,
     canOptimise:

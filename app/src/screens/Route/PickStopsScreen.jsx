@@ -22,7 +22,7 @@ import { layout } from '../../styles/layout.js';
 function describeStop(job, today) {
   const [address] = routableAddresses(job, today);
   const place = address ? `${address.line1}, ${address.city}` : t('route.cannotRoute');
-  return [describeDue(job, today).text, place, job.number].join(' · ');
+  return `${describeDue(job, today).text} · ${job.number}\n${place}`;
 }
 
 export function PickStopsScreen({ navigation }) {

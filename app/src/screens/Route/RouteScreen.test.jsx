@@ -61,7 +61,7 @@ test('with location denied the first job picked leads, and a failed handoff is e
   fakeLocation.status = 'denied';
   await planRoute();
   await expectOrder('Far', 'Middle', 'Near');
-  expect(screen.getByText(/^Without your location/)).toBeOnTheScreen();
+  await screen.findByText(/^Without your location/);
 
   Linking.openURL.mockRejectedValue(new Error('No activity found'));
   await press('Open in maps app');

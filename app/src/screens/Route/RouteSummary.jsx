@@ -3,7 +3,8 @@ import { Button } from '../../components/atoms/Button';
 import { Text } from '../../components/atoms/Text';
 import { Notice } from '../../components/molecules/Notice';
 import { t } from '../../core/i18n.js';
-import { colors, space } from '../../core/theme.js';
+import { TOUCH_TARGET, colors, space } from '../../core/theme.js';
+import { layout } from '../../styles/layout.js';
 import { describeDrive } from './describeDrive.js';
 
 export function RouteSummary({ plan }) {
@@ -13,31 +14,31 @@ export function RouteSummary({ plan }) {
   const count = stops.filter(({ attempted }) => !attempted).length;
   const left = t(count < stops.length ? 'route.stopsLeft' : 'route.stops', { count });
   const drive = describeDrive({ metres: totalMeters, seconds: totalSeconds });
+  const basis = here
+    ? 'route.fromHere'
+    : plan.awaitsPosition
+      ? 'map.locating'
+      : 'route.withoutHere';
   return (
     <View style={styles.summary}>
-      <View aria-live="polite">
-        <Text variant="title" color="primary">
-          {count > 0 ? `${left} · ${drive}` : t('route.allAttempted')}
-        </Text>
-        {count > 0 && (
-          <Text variant="detail" color="secondary">
-            {t(here ? 'route.fromHere' : 'route.withoutHere')}
+      <Text variant="title" color="primary" aria-live="polite">
+        {count > 0 ? `${left} · ${drive}` : t('route.allAttempted')}
+      </Text>
+      {count > 0 && (
+        <View style={[layout.wrap, styles.basis]}>
+          <Text variant="detail" color="secondary" style={styles.words}>
+            {t(basis)}
           </Text>
-        )}
-      </View>
-      {count > 0 && !here && (
+          {plan.canOptimise && (
+            <Button mode="text" label={t('route.optimise')} onPress={plan.optimise} />
+          )}
+        </View>
+      )}
+      {count > 0 && !here && !plan.awaitsPosition && (
         <Notice
           icon="crosshairs-gps"
           text={t('route.noLocation')}
           action={{ label: t('route.useLocation'), busy: plan.locating, onPress: plan.locate }}
-        />
-      )}
-      {plan.canOptimise && (
-        <Button
-          mode="outlined"
-          icon="map-marker-path"
-          label={t('route.optimise')}
-          onPress={plan.optimise}
         />
       )}
     </View>
@@ -45,5 +46,8 @@ export function RouteSummary({ plan }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.sm, padding: space.md, backgroundColor: colors.groupedPage },
+  summary: { padding: space.md, paddingBottom: space.sm, backgroundColor: colors.groupedPage },
+  // As tall without its button, so that the stops do not jump after a drag.
+  basis: { minHeight: TOUCH_TARGET, alignContent: 'center', marginTop: -space.xs },
+  words: { flexGrow: 1, flexBasis: 150 },
 });

@@ -13,8 +13,7 @@ export const stopHeight = (fontScale) => Math.ceil(59 * Math.min(fontScale, 2)) 
 
 function progressOf({ attempted, drive }, isNext) {
   if (attempted) return t('route.attempted');
-  const leg = drive ? describeDrive(drive) : t('route.start');
-  return isNext ? `${t('route.next')} · ${leg}` : leg;
+  return [isNext && t('route.next'), drive && describeDrive(drive)].filter(Boolean).join(' · ');
 }
 
 export function StopRow({ stop, position, isNext, onPress }) {

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { centreOn, frame, reveal, zoomInto } from '../../../../../domain/map/camera.js';
 import { gridFor } from '../../../../../domain/map/grid.js';
-import { markersOf } from '../../../../../domain/map/markers.js';
+import { markersOf, pinsIn } from '../../../../../domain/map/markers.js';
 import { pinsOf } from '../../../../../domain/map/pins.js';
 import { MapSurface } from '../../../components/organisms/MapSurface/MapSurface';
 import { useAllJobs } from '../../../hooks/useAllJobs.js';
@@ -51,7 +51,7 @@ export function MapOfJobs({
       move((camera) => reveal(marker, camera, size, cardHeight));
     } else {
       close();
-      move((camera) => zoomInto(marker, camera, size));
+      move((camera) => zoomInto(pinsIn(marker), camera, size));
     }
   }
 

@@ -7,8 +7,7 @@ import { keyedLayers } from './keyedLayers.js';
 import { addOutlines, CLOSE_UP_ZOOM } from './outlines.js';
 
 const STREET_ZOOM = 11.5;
-const STREET_NAME_ZOOM = 13.5;
-const LAST_CITY_ZOOM = 17;
+const STREET_NAME_ZOOM = 14;
 
 const ofKind = (kind, list) => list.map((landmark) => ({ ...landmark, kind }));
 
@@ -63,8 +62,8 @@ export function addBaseMap(map, onChange) {
     roads.setLatLngs(lines).setStyle({ weight }).bringToFront();
 
     const landmarks = [
-      ...(zoom <= LAST_CITY_ZOOM ? cityLandmarks(jobs) : []),
       ...(zoom >= STREET_NAME_ZOOM ? streets : []),
+      ...cityLandmarks(jobs),
       ...regions,
     ];
     const { x: width, y: height } = map.getSize();
