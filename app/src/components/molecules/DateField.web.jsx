@@ -37,7 +37,7 @@ const input = {
   boxSizing: 'border-box',
   width: '100%',
   minHeight: TOUCH_TARGET + 2,
-  padding: `0 ${space.sm}px 0 ${space.lg - 2}px`,
+  padding: `0.8em ${space.sm}px 0.8em ${space.lg - 2}px`,
   borderRadius: radius.sm,
   outlineColor: colors.primary,
   background: colors.page,
