@@ -19,34 +19,43 @@ async function startDemo(t, env, demoEnv) {
   return { url, stop, get, post: (route, body) => call(admin, 'POST', route, body) };
 }
 
-test('the demo serves a whole invented company, and keeps its mail', async (t) => {
-  const env = { PSJ_DATA: await scratchFolder(t) };
-  const { url, get, post } = await startDemo(t, env, { HOST: 'ignored', SMTP_URL: 'ignored' });
-  assert.equal(new URL(url).hostname, '127.0.0.1');
+test(
+  'the demo serves a whole invented company, and keeps its mail',
+  { timeout: 180_000 },
+  async (t) => {
+    const env = { PSJ_DATA: await scratchFolder(t) };
+    const { url, get, post } = await startDemo(t, env, { HOST: 'ignored', SMTP_URL: 'ignored' });
+    assert.equal(new URL(url).hostname, '127.0.0.1');
 
-  const { jobs } = await get('/api/jobs');
-  assert.equal(jobs.length, 20);
-  assert.deepEqual(new Set(jobs.map(({ status }) => status)), new Set(JOB_STATUSES));
-  const job = jobs.find(({ status }) => status === 'served');
-  assert.deepEqual(
-    new Set(job.attachments.map(({ kind }) => kind)),
-    new Set(['document', 'photo']),
-  );
-  assert.ok(job.addresses.some(({ id }) => id === job.attempts[0].addressId));
-  for (const attachment of job.attachments) {
-    assert.equal(sha256(await get(`/api/attachments/${attachment.id}`)), attachment.sha256);
-  }
+    const { jobs } = await get('/api/jobs');
+    assert.equal(jobs.length, 20);
+    assert.deepEqual(new Set(jobs.map(({ status }) => status)), new Set(JOB_STATUSES));
+    const job = jobs.find(({ status }) => status === 'served');
+    assert.deepEqual(
+      new Set(job.attachments.map(({ kind }) => kind)),
+      new Set(['document', 'photo']),
+    );
+    assert.ok(job.addresses.some(({ id }) => id === job.attempts[0].addressId));
+    for (const attachment of job.attachments) {
+      assert.equal(sha256(await get(`/api/attachments/${attachment.id}`)), attachment.sha256);
+    }
 
-  const [offer] = (await get('/api/offers')).offers;
-  const { jobId } = (await post(`/api/offers/${offer.id}/accept`, {})).body;
-  assert.equal((await get(`/api/jobs/${jobId}`)).addresses[0].geocodeStatus, 'ok');
+    const [offer] = (await get('/api/offers')).offers;
+    const { jobId } = (await post(`/api/offers/${offer.id}/accept`, {})).body;
+    assert.equal((await get(`/api/jobs/${jobId}`)).addresses[0].geocodeStatus, 'ok');
 
-  const share = { id: randomUUID(), jobId, recipients: ['pat@example.com'], includeSummary: true };
-  const { body } = await post('/api/shares', share);
-  let mailbox = '';
-  while (!mailbox.includes('pat@example.com')) mailbox = await get('/mailbox');
-  assert.ok(mailbox.includes(`<a href="${body.url}">`));
-});
+    const share = {
+      id: randomUUID(),
+      jobId,
+      recipients: ['pat@example.com'],
+      includeSummary: true,
+    };
+    const { body } = await post('/api/shares', share);
+    let mailbox = '';
+    while (!mailbox.includes('pat@example.com')) mailbox = await get('/mailbox');
+    assert.ok(mailbox.includes(`<a href="${body.url}">`));
+  },
+);
 
 test('a chosen folder is kept for the day, and made afresh on another', async (t) => {
   const env = { PSJ_DATA: await scratchFolder(t) };

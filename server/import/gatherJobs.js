@@ -8,6 +8,7 @@ import { rowReader } from './readRow.js';
 
 const REQUIRED_OF_A_JOB = ['recipientName', 'serviceType', 'dueDate'];
 const NEAR_ZIP_M = 100_000;
+const SIGNS_OF_A_JOB = ['dueDate', 'line1', 'city'];
 const CONTACT_FIELDS = ['contactName', 'contactEmail', 'contactPhone'];
 
 function splitRow({ line1, line2, city, region, postalCode, lat, lng, ...job }) {
@@ -85,7 +86,7 @@ export async function gatherJobs({ rows, headings }, show) {
       return;
     }
     const { fields, faults } = read(values);
-    if (!fields.line1 && Object.keys(fields).length <= 2) {
+    if (SIGNS_OF_A_JOB.every((field) => fields[field] === undefined)) {
       report(row, ['it is not a job; if it is a note or a total, remove it.']);
       return;
     }
