@@ -46,18 +46,13 @@ function readFix() {
   return new Promise((resolve) => waiting.push(resolve));
 }
 
-function forget(access) {
-  useHereStore.setState({ here: null, denied: access !== 'undetermined' });
-  return null;
-}
-
 async function update(access) {
-  if (!allows(access)) return forget(access);
+  if (!allows(access)) {
+    useHereStore.setState({ here: null, denied: access !== 'undetermined' });
+    return null;
+  }
   useHereStore.setState({ denied: false });
   const fix = await readFix();
-  // A browser may refuse only once the watch has begun.
-  const accessNow = fix === null ? await getLocationAccess() : access;
-  if (!allows(accessNow)) return forget(accessNow);
   const { here } = useHereStore.getState();
   if (fix === null || (here && metresBetween(here, fix) < LEAST_MOVE_M)) return here;
   const moved = { lat: fix.lat, lng: fix.lng };
