@@ -17,6 +17,7 @@ import { JobsMap } from './JobsMap';
 import { ListPane } from './list/ListPane';
 import { Pane } from './Pane';
 import { useCardProps } from './useCardProps.js';
+import { usePinsAhead } from './usePinsAhead.js';
 
 /** One result, as chips, a count, and a list or a map. */
 export function JobResults({ search, navigation }) {
@@ -39,6 +40,7 @@ export function JobResults({ search, navigation }) {
   const [sortMenuOpen, setSortMenuOpen] = useState(false);
   if (sortMenuOpen && !(sortable && focused)) setSortMenuOpen(false);
 
+  usePinsAhead(found?.jobs);
   const map = useMemo(
     () => <JobsMap jobs={found?.jobs} filters={filters} resultKey={resultKey} {...card} />,
     [found, filters, resultKey, card],
