@@ -30,8 +30,11 @@ function chainPins(job) {
 }
 
 /** Whether a job that matches the filters has any pin under them. */
-export const isOnMap = (job, filters) =>
-  job.addresses.some((address) => placeOf(address) !== null && addressMatches(address, filters));
+export function isOnMap(job, filters) {
+  let pin = firstPins.get(job) ?? chainPins(job);
+  while (pin !== null && !addressMatches(pin.address, filters)) pin = pin.next;
+  return pin !== null;
+}
 
 /**
  * A pin for each address that can be placed, of jobs that match the filters. An address known
