@@ -23,13 +23,11 @@ export const stampLines = (photo) => [
   placeLine(photo),
 ];
 
-/** A copy of a photo (its attachments row), with its time and place in a band below the picture. */
-export async function stampedPhoto(context, photo) {
-  const { data: pixels, info: upright } = await openImage(context.files.pathOf(photo.storageKey))
-    .autoOrient()
-    .resize(MAX_EDGE_PX, MAX_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+async function drawStamped(context, photo) {
+  const image = openImage(context.files.pathOf(photo.storageKey)).autoOrient();
+  const full = (await image.metadata()).autoOrient;
+  const scale = Math.min(1, MAX_EDGE_PX / Math.max(full.width, full.height));
+  const upright = { width: Math.ceil(full.width * scale), height: Math.ceil(full.height * scale) };
   const width = Math.max(upright.width, MIN_WIDTH_PX);
   const size = Math.round(width / 26);
   const { data, info } = await sharp({
@@ -46,14 +44,25 @@ export async function stampedPhoto(context, photo) {
     .toBuffer({ resolveWithObject: true });
 
   const margin = Math.round(size * 0.7);
-  const bytes = await sharp(pixels, { raw: upright })
+  const bytes = await image
+    .resize({ ...upright, fit: 'fill' })
     .extend({ bottom: info.height + 2 * margin, right: width - upright.width, background: 'black' })
     .composite([{ input: data, left: size, top: upright.height + margin }])
-    .jpeg({ quality: 88 })
+    .jpeg({ quality: 88, optimiseCoding: false })
     .toBuffer();
   return {
     fileName: `${path.parse(photo.fileName).name}-stamped.jpg`,
     mimeType: 'image/jpeg',
     bytes,
   };
+}
+
+// One at a time: a share page asks for all its photos at once, and each is decoded in memory.
+let lastStamp = Promise.resolve();
+
+/** A copy of a photo (its attachments row), with its time and place in a band below the picture. */
+export function stampedPhoto(context, photo) {
+  const copy = lastStamp.then(() => drawStamped(context, photo));
+  lastStamp = copy.catch(() => {});
+  return copy;
 }

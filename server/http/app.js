@@ -54,6 +54,9 @@ async function addPlugins(app, { settings }) {
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
+    // Compressed at once, a page of jobs does not wait in memory at full size behind fifty others.
+    syncThreshold: 2_000_000,
+    zlibOptions: { level: 2 },
     globalDecompression: false,
   });
   await app.register(rateLimit, { global: false });

@@ -4,7 +4,7 @@ import { maySee } from './access.js';
 import { readCursor, writeCursor } from './cursor.js';
 import { readJobs } from './read.js';
 
-export const PAGE_SIZE = 500;
+export const PAGE_SIZE = 250;
 
 const OPEN_STATUSES = JOB_STATUSES.filter(isOpen);
 
