@@ -9,17 +9,18 @@ const MOST_TO_PATCH = 200;
 
 // Jobs are large and scattered in memory, so each is visited once, for all that is needed of it.
 function toEntries(jobs) {
-  const titles = [];
-  const streets = [];
-  const descriptions = [];
+  const titles = new Array(jobs.length);
+  const streets = new Array(jobs.length);
+  const descriptions = new Array(jobs.length);
   const entries = jobs.map((job, at) => {
     const { addresses, status, dueDate, number } = job;
     titles[at] = job.recipientName + '\n' + number + '\n';
     descriptions[at] = job.description;
-    streets[at] = '';
+    let lines = '';
     for (let nth = 0; nth < addresses.length; nth += 1) {
-      streets[at] += asNameLine(addresses[nth].line1) + '\n';
+      lines += asNameLine(addresses[nth].line1) + '\n';
     }
+    streets[at] = lines;
     const statusIndex = JOB_STATUSES.indexOf(status);
     const client = job.client?.name ?? '';
     return { job, status, statusIndex, dueDate, number, client, text: '', streets: '' };

@@ -11,18 +11,30 @@ import { createNarrower } from './words.js';
 
 const MOST_CLOSE_MATCHES = 20;
 
-const holding = (word) => (entry) => entry.text.includes(word);
+// The hottest loop of a keystroke: a callback for each entry would cost as much as the search.
+function withWord(entries, word) {
+  const matches = entries.slice();
+  let kept = 0;
+  for (let at = 0, end = entries.length; at < end; at += 1) {
+    const entry = entries[at];
+    if (entry.text.indexOf(word) >= 0) matches[kept++] = entry;
+  }
+  matches.length = kept;
+  return matches;
+}
 
 /** Counts every status, since a chip says what tapping it would add, and keeps the chosen ones. */
 function tally(entries, chosen) {
   const counts = JOB_STATUSES.map(() => 0);
-  const jobs = [];
+  // Hermes overwrites an element much faster than it appends one.
+  const jobs = entries.slice();
   let kept = 0;
   for (let at = 0, end = entries.length; at < end; at += 1) {
     const { job, statusIndex } = entries[at];
     counts[statusIndex] += 1;
     if (chosen[statusIndex]) jobs[kept++] = job;
   }
+  jobs.length = kept;
   return {
     jobs,
     statusCounts: Object.fromEntries(JOB_STATUSES.map((status, index) => [status, counts[index]])),
@@ -37,7 +49,7 @@ function prepare(entries, filters, today) {
   return {
     chosen,
     listed,
-    search: createNarrower(passed, holding),
+    search: createNarrower(passed, withWord),
     suggest: createSuggester(listed),
   };
 }

@@ -3,7 +3,9 @@ import { asWordStarts, createNarrower, foldName, hasWords } from './words.js';
 const FEWEST_LETTERS = 3;
 
 function streetCounter(entries) {
-  const narrow = createNarrower(entries, (start) => (entry) => entry.streets.includes(start));
+  const narrow = createNarrower(entries, (some, start) =>
+    some.filter((entry) => entry.streets.includes(start)),
+  );
   return (starts) => {
     const matches = narrow(starts);
     if (starts.length === 1) return matches.length;

@@ -18,19 +18,16 @@ export const asNameLine = (name) => ' ' + (name.includes('\n') ? name.split('\n'
 export const foldName = (name) => fold(asNameLine(name));
 
 /**
- * Gives `(words) => items` that pass `holding(word)` for every word. Typing on can only lose
+ * Gives `(words) => items` that `withWord(items, word)` keeps for every word. Typing on can only lose
  * matches, so each keystroke looks through the results of the one before.
  */
-export function createNarrower(items, holding) {
+export function createNarrower(items, withWord) {
   let lastWords = [];
   let lastMatches = items;
   return (words) => {
     const narrows = lastWords.every((old) => words.some((word) => word.includes(old)));
     const untried = narrows ? words.filter((word) => !lastWords.includes(word)) : words;
-    lastMatches = untried.reduce(
-      (matches, word) => matches.filter(holding(word)),
-      narrows ? lastMatches : items,
-    );
+    lastMatches = untried.reduce(withWord, narrows ? lastMatches : items);
     lastWords = words;
     return lastMatches;
   };
