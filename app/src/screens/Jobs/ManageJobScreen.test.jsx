@@ -1,0 +1,53 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { freshPhone, setOnline } from '../../../testing/fakePhone.js';
+import { openJob, press, renderApp } from '../../../testing/renderApp';
+
+let standIn;
+let job;
+beforeEach(async () => {
+  standIn = freshPhone();
+  job = standIn.addJob();
+  await renderApp(standIn, standIn.admin);
+  await openJob(job);
+  await press('Manage job');
+});
+
+async function choose(assignee) {
+  await press(/^Assign to/);
+  await press(assignee, 'radio');
+}
+
+test('canceling asks first', async () => {
+  await press('Cancel job');
+  await press('Keep as it is');
+  expect(standIn.jobs.get(job.id).status).toBe('pending');
+
+  await press('Cancel job');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Cancel job' }).at(-1));
+  await screen.findByText('Job canceled');
+  expect(standIn.jobs.get(job.id).status).toBe('canceled');
+});
+
+test('a choice outlasts a lost signal', async () => {
+  await choose(/Unassigned/);
+  await act(() => setOnline(standIn, false));
+  await press('Assign');
+  await screen.findByText(/No connection/);
+
+  await act(() => setOnline(standIn, true));
+  await press('Assign');
+  await screen.findByText('The job is now unassigned');
+  expect(standIn.jobs.get(job.id).assigneeId).toBeNull();
+});
+
+test("a conflict shows the server's assignee, and a second try succeeds", async () => {
+  await choose(/Unassigned/);
+  standIn.changeJob(job.id, { assigneeId: standIn.admin.id });
+  await press('Assign');
+  await screen.findByText(/Someone else changed this job first/);
+  expect(screen.getByRole('button', { name: /^Assign to: .* \(you\)$/ })).toBeOnTheScreen();
+
+  await choose(/Unassigned/);
+  await press('Assign');
+  await screen.findByText('The job is now unassigned');
+});

@@ -1,0 +1,97 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { generateJobs } from '../../../../server/demo/generateJobs.js';
+import { freshPhone, setOnline } from '../../../testing/fakePhone.js';
+import { openJob, press, renderApp } from '../../../testing/renderApp';
+
+const ADA = 'ada@okafor.example';
+const client = { id: 'client', name: 'Okafor Law', contacts: [{ name: 'Ada', email: ADA }] };
+const [invented] = generateJobs({ count: 20 }).flatMap(({ attempts }) => attempts);
+
+let standIn;
+beforeEach(() => {
+  standIn = freshPhone();
+});
+
+async function openJobWithAttempt(notices = []) {
+  const { id } = standIn.addJob({ client });
+  const attempt = { ...invented, jobId: id, outcome: 'not_served', notices };
+  const job = standIn.changeJob(id, { attempts: [attempt] });
+  await renderApp(standIn);
+  await openJob(job);
+  return attempt;
+}
+
+function watchShares(deliveries) {
+  const create = standIn.routes['POST /api/shares'];
+  const sent = [];
+  standIn.routes['POST /api/shares'] = (request) => {
+    sent.push(request.body);
+    return { ...create(request), ...(deliveries && { deliveries }) };
+  };
+  return sent;
+}
+
+test('a share sends what was ticked, and an address that was typed but not added', async () => {
+  const sent = watchShares();
+  const attempt = await openJobWithAttempt();
+  await press('Share');
+  expect(await screen.findByRole('checkbox', { name: /Photos/ })).toBeDisabled();
+  await press(/Job summary/, 'checkbox');
+  await press(/Ada/, 'checkbox');
+  await press('Send');
+  await screen.findByText('Tick the summary or at least one attempt');
+
+  await press(/Attempt · Not served/, 'checkbox');
+  await userEvent.paste(screen.getByLabelText('Email address'), ' Lee@Swift.example');
+  await press('Send');
+  await screen.findByText('Share link created');
+  expect(sent).toMatchObject([
+    {
+      recipients: [ADA, 'lee@swift.example'],
+      includeSummary: false,
+      attemptIds: [attempt.id],
+      includePhotos: false,
+    },
+  ]);
+});
+
+test('a bad address blocks the share, and leaving asks first', async () => {
+  const sent = watchShares();
+  await openJobWithAttempt();
+  await press('Share');
+  await press(/Ada/, 'checkbox');
+  await userEvent.paste(screen.getByLabelText('Email address'), 'lee@swift');
+  await press('Send');
+  await screen.findAllByText('Enter a valid email address');
+  await press('Back');
+  await press('Discard');
+  await screen.findByRole('button', { name: 'Share' });
+  expect(sent).toEqual([]);
+});
+
+test('choices outlast a lost signal, and a mail that failed is never shown as sent', async () => {
+  watchShares([{ email: ADA, status: 'failed' }]);
+  await openJobWithAttempt();
+  await press('Share');
+  await press(/Ada/, 'checkbox');
+  await act(() => setOnline(standIn, false));
+  await screen.findByText(/Sharing needs a connection/);
+  await press('Send');
+  await screen.findByText(/No connection/);
+
+  await act(() => setOnline(standIn, true));
+  await press('Send');
+  await screen.findByText(/could not be mailed to everyone/);
+  expect(screen.queryByText('Sent')).toBeNull();
+});
+
+test.each([
+  ['Resend', [{ id: 'notice', clientEmail: ADA, status: 'failed', sentAt: null }]],
+  ['Notify client', []],
+])('"%s" on an attempt sends its notice', async (action, notices) => {
+  await openJobWithAttempt(notices);
+  await press(/Not served/);
+  await press(action);
+  await screen.findByText(/^Sent · /);
+  expect(screen.queryByRole('button', { name: action })).toBeNull();
+});

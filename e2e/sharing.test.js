@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible } from './testing/accessibility.js';
+import { setUpMailingCompany } from './testing/mail.js';
+
+const CLIENT = 'docket@okafor.example';
+const LEE = 'lee@swift.example';
+
+const tick = ({ page }, name) => page.getByRole('checkbox', { name }).click();
+
+async function openOnlyJob(phoneOf, user) {
+  const phone = await phoneOf(user);
+  await phone.page.getByTestId('job-card').click();
+  return phone;
+}
+
+test('a share mails a link to a page that shows only what was ticked', async (t) => {
+  const { backend, phoneOf, mailTo } = await setUpMailingCompany(t);
+  const job = await backend.addJob({ instructions: 'Gate code 4471' });
+  await backend.addAttempt(backend.server, job, { notes: 'Lights on', photos: 2 });
+  await backend.addAttempt(backend.server, job, { outcome: 'bad_address', notes: 'Moved away' });
+  const phone = await openOnlyJob(phoneOf, backend.server);
+  await phone.button('Share').click();
+
+  await phone.button('Send').click();
+  await phone.text('Choose at least one recipient').waitFor();
+  const typed = phone.page.getByRole('textbox', { name: 'Email address' });
+  await typed.fill('lee@swift');
+  await phone.button('Add').click();
+  await phone.text('Enter a valid email address').first().waitFor();
+  await typed.fill('Lee@swift.example');
+  await phone.button('Add').click();
+  for (const name of ['Ada Okafor', 'Alex Admin', 'Not served', 'Photos']) await tick(phone, name);
+  await assertAccessible(phone.page);
+  await phone.button('Send').click();
+  await phone.text('Sent', { exact: true }).nth(2).waitFor();
+
+  for (const email of [CLIENT, backend.admin.email]) assert.equal((await mailTo(email)).length, 1);
+  const page = await phone.context.newPage();
+  await page.goto(/^http\S+$/m.exec((await mailTo(LEE))[0].text)[0]);
+  const words = await page.getByRole('main').innerText();
+  assert.match(words, /Maria Núñez.*Lights on/s);
+  assert.doesNotMatch(words, /4471|Moved away/);
+  const photos = page.getByRole('img', { name: /^Photo/ });
+  assert.equal(await photos.count(), 2);
+  await photos.last().scrollIntoViewIfNeeded();
+  await photos.last().evaluate((image) => image.decode());
+  await assertAccessible(page);
+});
+
+test('a share whose reply is lost keeps its choices, and mails once', async (t) => {
+  const { backend, phoneOf, mailTo } = await setUpMailingCompany(t);
+  await backend.addJob();
+  const phone = await openOnlyJob(phoneOf, backend.server);
+  await phone.button('Share').click();
+  await tick(phone, 'Ada Okafor');
+  phone.expectFault(/ERR_FAILED/);
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await phone.page.route('**/api/shares', loseReply, { times: 1 });
+  await phone.button('Send').click();
+  await phone.text('No connection').waitFor();
+
+  await phone.button('Send').click();
+  await phone.text('Sent', { exact: true }).waitFor();
+  assert.equal((await mailTo(CLIENT)).length, 1);
+});
+
+test('a failed notice shows Resend, which mails only the contact that was refused', async (t) => {
+  const { backend, phoneOf, smtp, mailTo } = await setUpMailingCompany(t);
+  const contacts = [{ email: CLIENT }, { email: LEE }];
+  const job = await backend.addJob({ client: { name: 'Okafor Law Group', contacts } });
+  smtp.refusals.set(LEE, 550);
+  await backend.addAttempt(backend.server, job, { notifyClient: true });
+  const phone = await openOnlyJob(phoneOf, backend.server);
+  await phone.page.getByRole('button', { name: /Not served/ }).click();
+  await phone.text('Failed', { exact: true }).waitFor();
+
+  smtp.refusals.clear();
+  await phone.button('Resend').click();
+  await phone
+    .text(/^Sent · /)
+    .nth(1)
+    .waitFor();
+  assert.equal(await phone.button('Resend').count(), 0);
+  assert.deepEqual([(await mailTo(CLIENT)).length, (await mailTo(LEE)).length], [1, 1]);
+});
