@@ -11,7 +11,7 @@ import { DetailRow } from './DetailRow';
 
 function addressLines(address, here) {
   if (!hasCoordinates(address)) return [localityLine(address), t('jobDetail.notLocated')];
-  const distance = here && formatMiles(metresBetween(here, address));
+  const distance = here && formatMiles(metresBetween(here, address)).replace(' ', '\u00A0');
   return [[localityLine(address), distance].filter(Boolean).join(' · ')];
 }
 
