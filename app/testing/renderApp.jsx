@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../App';
 import { storeSession } from './fakePhone.js';
 
@@ -18,7 +18,8 @@ export async function renderApp(standIn, user = standIn.server) {
 
 export async function openFromDrawer(name) {
   await press('Menu');
-  await press(name);
+  // No animation runs under jest, so the open drawer still counts as hidden.
+  await fireEvent.press(screen.getAllByText(name, { includeHiddenElements: true }).at(-1));
 }
 
 /** Opens Job detail from the job's card in the list. */

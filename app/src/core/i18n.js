@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import en from '../../locales/en.js';
+import en from '../../locales/en.json' with { type: 'json' };
 
 const i18n = createInstance();
 

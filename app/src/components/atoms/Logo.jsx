@@ -3,5 +3,5 @@ import logo from '../../../assets/brand/logo.png';
 
 export function Logo({ size }) {
   const frame = { width: size, height: size, borderRadius: size / 4.5 };
-  return <Image source={logo} alt="" accessible={false} style={frame} />;
+  return <Image source={logo} aria-hidden accessibilityLabel="" accessible={false} style={frame} />;
 }
