@@ -10,6 +10,9 @@ const nodeTests = (folders, ...options) =>
   runNode([
     '--test',
     '--test-reporter=spec',
+    // A failed test can leave a browser open, which must not hold up the run.
+    '--test-force-exit',
+    '--test-timeout=900000',
     ...options,
     ...sourceFiles(...folders).filter((file) => file.endsWith('.test.js')),
   ]);

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { formatDay, formatStamp, localDay } from '../../../domain/dates.js';
 import { METRES_PER_MILE } from '../../../domain/geo/distance.js';
+import { wholeMetres } from '../../../domain/geo/wholeMetres.js';
 import { t } from './i18n.js';
 
 export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -27,9 +28,8 @@ export function formatMiles(metres) {
   });
 }
 
-// Rounded up, so that 150.4 m never reads as the 150 m that would verify.
 export const formatMetres = (metres) =>
-  t('unit.metres', { value: formatCount(Math.ceil(metres - 0.005) || 0) });
+  t('unit.metres', { value: formatCount(wholeMetres(metres)) });
 
 export const formatFileSize = (bytes) =>
   bytes < 999_500

@@ -7,11 +7,13 @@ import { t } from '../../core/i18n.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useDrafts } from '../../hooks/useDrafts.js';
 import { useJob } from '../../hooks/useJob.js';
+import { useJobsLoaded } from '../../hooks/useJobsLoaded.js';
 import { AttemptForm } from './record/AttemptForm';
 
 /** Opens the job's draft named by `draftId`, else its newest, else a blank one. */
 export function RecordAttemptScreen(props) {
-  if (useDraft().loaded) return <LoadedScreen {...props} />;
+  const jobsLoaded = useJobsLoaded();
+  if (useDraft().loaded && jobsLoaded) return <LoadedScreen {...props} />;
   return (
     <Screen title={t('record.title')} onClose={props.navigation.goBack}>
       <EmptyState busy title={t('record.opening')} />
