@@ -12,7 +12,7 @@ test('a session survives a reload, and signing out revokes it', async (t) => {
     phone.page.waitForRequest(/\/api\/jobs/),
     phone.page.reload(),
   ]);
-  const token = (await request.headerValue('authorization')).replace('Bearer ', '');
+  const token = request.headers().authorization.replace('Bearer ', '');
   await phone.text(job.recipientName).waitFor();
 
   await phone.openFromDrawer('Sign out');
