@@ -24,9 +24,9 @@ test('a 401 returns to Sign-in', async () => {
 });
 
 test('the photo quality survives a restart', async () => {
-  await press(/^Data saver/, 'radio');
+  await press(/Data saver/, 'radio');
   await screen.unmount();
   await launchApp();
   await openFromDrawer('Settings');
-  await waitFor(() => expect(screen.getByRole('radio', { name: /^Data saver/ })).toBeChecked());
+  await waitFor(() => expect(screen.getByRole('radio', { name: /Data saver/ })).toBeChecked());
 });
