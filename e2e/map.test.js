@@ -9,7 +9,14 @@ import { setUpCompany } from './testing/fixtures.js';
 import { addJobAt, coordinatesOf, handOff } from './testing/map.js';
 import { SMALL_PHONE } from './testing/phone.js';
 
-const NEW_YORK = { line1: '250 W 27th St', city: 'New York', region: 'NY', postalCode: '10001', lat: 40.7468, lng: -73.9954 };
+const NEW_YORK = {
+  line1: '250 W 27th St',
+  city: 'New York',
+  region: 'NY',
+  postalCode: '10001',
+  lat: 40.7468,
+  lng: -73.9954,
+};
 
 async function openMap(phone) {
   await phone.page.getByRole('tab', { name: 'Map' }).click();
@@ -146,13 +153,19 @@ test('My location explains a denial, and goes to the user once allowed', async (
 });
 
 test("street tiles come from the company's own address", async (t) => {
-  const tile = await sharp({ create: { width: 256, height: 256, channels: 3, background: 'white' } }).png().toBuffer();
+  const tile = await sharp({
+    create: { width: 256, height: 256, channels: 3, background: 'white' },
+  })
+    .png()
+    .toBuffer();
   const tiles = createServer((_, reply) => reply.end(tile)).listen(0, '127.0.0.1');
   await once(tiles, 'listening');
   t.after(() => tiles.close().closeAllConnections());
   const origin = `http://127.0.0.1:${tiles.address().port}`;
 
-  const { backend, phoneOf } = await setUpCompany(t, { env: { MAP_TILES_URL: `${origin}/{z}/{x}/{y}.png` } });
+  const { backend, phoneOf } = await setUpCompany(t, {
+    env: { MAP_TILES_URL: `${origin}/{z}/{x}/{y}.png` },
+  });
   await addJobAt(backend, 'Ana Ruiz', MISSION);
   const phone = await phoneOf(backend.server);
   phone.expectFault(new RegExp(`^Request to another host: ${origin}/16/`));

@@ -12,7 +12,8 @@ const DOORS = { Far: offset(0, 3000), Near: offset(0, 500), Middle: offset(0, 15
 async function setUpRoute(t, doors, options) {
   const { backend, phoneOf } = await setUpCompany(t);
   const jobs = {};
-  for (const [name, door] of Object.entries(doors)) jobs[name] = await addJobAt(backend, name, door);
+  for (const [name, door] of Object.entries(doors))
+    jobs[name] = await addJobAt(backend, name, door);
   const phone = await phoneOf(backend.server, options);
   await phone.text(`${Object.keys(doors).length} jobs`).waitFor();
   await phone.standAt(MISSION);

@@ -56,7 +56,9 @@ test("a cluster's image rounds its count, its spoken name does not, and a tap op
   await openMap();
   await expectImages('cluster_1_0_1_0_0_of10up', 'pin_pending');
   await waitFor(() =>
-    expect(markers().map(({ props }) => props.title)).toContain('12 jobs: 11 Pending, 1 Served. Zoom in'),
+    expect(markers().map(({ props }) => props.title)).toContain(
+      '12 jobs: 11 Pending, 1 Served. Zoom in',
+    ),
   );
 
   await tapMarker('cluster_1_0_1_0_0_of10up');
@@ -66,9 +68,15 @@ test("a cluster's image rounds its count, its spoken name does not, and a tap op
 test('every marker that the model can make has an image', () => {
   for (const count of [1, 2, 4, 5, 9, 10, 19, 20, 99, 100, 999, 10_000]) {
     for (const held of JOB_STATUSES.map((_, index) => JOB_STATUSES.slice(index, index + count))) {
-      const mix = Object.fromEntries(JOB_STATUSES.map((key) => [key, held.includes(key) ? count : 0]));
+      const mix = Object.fromEntries(
+        JOB_STATUSES.map((key) => [key, held.includes(key) ? count : 0]),
+      );
       const pin = { kind: 'pin', count, status: held[0], approximate: count % 2 === 0 };
-      const looks = [roundedLook({ kind: 'cluster', count, mix }), roundedLook(pin), roundedLook(pin, pin)];
+      const looks = [
+        roundedLook({ kind: 'cluster', count, mix }),
+        roundedLook(pin),
+        roundedLook(pin, pin),
+      ];
       for (const look of looks) expect(MARKER_IMAGES[lookName(look)]()).toBeTruthy();
     }
   }
