@@ -64,6 +64,12 @@ export async function openPhone(url, { permissions = ['camera'], ...options } = 
       await page.getByRole('navigation').getByRole('button', { name, exact: true }).click();
     },
 
+    /** Opens Job detail from the job's card in the list. */
+    async openJob({ number }) {
+      await page.getByTestId('job-card').filter({ hasText: number }).click();
+      await page.getByRole('heading', { name: number }).waitFor();
+    },
+
     async standAt({ lat, lng, accuracyM = 10 }) {
       await context.grantPermissions([...permissions, 'geolocation']);
       await context.setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM });
