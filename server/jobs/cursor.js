@@ -2,7 +2,7 @@
 // A full pull sends the open jobs up to change `upTo`, then the closed ones, then later changes.
 const PHASES = ['open', 'closed', 'changes'];
 
-const scopeOf = (user, company) => [company.syncEpoch, user.id, user.role].join();
+const scopeOf = (user, company) => [company.syncEpoch, user.companyId, user.id, user.role].join();
 
 export const writeCursor = (user, company, { phase, upTo, syncSeq, id }) =>
   Buffer.from(JSON.stringify([scopeOf(user, company), phase, upTo, syncSeq, id])).toString(

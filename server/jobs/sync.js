@@ -14,26 +14,23 @@ const after = (place, idColumn) => (where) =>
     ? where('syncSeq', '>', place.syncSeq)
     : where(where.refTuple('syncSeq', idColumn), '>', where.tuple(place.syncSeq, place.id));
 
-function feedAfter(db, user, place) {
+function feedAfter(db, user, company, place) {
   const isAdmin = user.role === 'admin';
-  const jobs = db
-    .selectFrom('jobs')
-    .select(['syncSeq', 'id'])
-    .where(isAdmin ? 'companyId' : 'assigneeId', '=', isAdmin ? user.companyId : user.id)
-    .where(after(place, 'id'));
-  if (place.phase !== 'changes') {
-    return jobs
-      .where('syncSeq', '<=', place.upTo)
-      .where('status', place.phase === 'open' ? 'in' : 'not in', OPEN_STATUSES);
-  }
-  if (isAdmin) return jobs;
-  return jobs.unionAll(
+  // A server's former company numbers its changes on its own, and may be ahead of this one.
+  const last = place.phase === 'changes' ? company.syncSeq : place.upTo;
+  const ahead = (table, idColumn) =>
     db
-      .selectFrom('removals')
-      .select(['syncSeq', 'jobId as id'])
-      .where('userId', '=', user.id)
-      .where(after(place, 'jobId')),
-  );
+      .selectFrom(table)
+      .select(['syncSeq', `${idColumn} as id`])
+      .where(after(place, idColumn))
+      .where('syncSeq', '<=', last);
+  const jobs = isAdmin
+    ? ahead('jobs', 'id').where('companyId', '=', user.companyId)
+    : ahead('jobs', 'id').where('assigneeId', '=', user.id);
+  if (place.phase !== 'changes') {
+    return jobs.where('status', place.phase === 'open' ? 'in' : 'not in', OPEN_STATUSES);
+  }
+  return isAdmin ? jobs : jobs.unionAll(ahead('removals', 'jobId').where('userId', '=', user.id));
 }
 
 const startOf = (phase, upTo) => ({
@@ -48,7 +45,7 @@ async function nextPage(db, user, company, start, pageSize) {
   let place = start;
   while (true) {
     const room = pageSize - ids.length;
-    const feed = feedAfter(db, user, place).orderBy('syncSeq').orderBy('id');
+    const feed = feedAfter(db, user, company, place).orderBy('syncSeq').orderBy('id');
     const rows = await feed.limit(room).execute();
     ids.push(...rows.map(({ id }) => id));
     if (rows.length === room) return { ids, place: { ...place, ...rows.at(-1) }, more: true };

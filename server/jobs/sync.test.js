@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { setRole } from '../accounts/users.js';
+import { removeUser, setRole } from '../accounts/users.js';
 import { jobFields, seedCompany } from '../testing/backend.js';
 import { backendFor } from '../testing/setUp.js';
 import { maySee } from './access.js';
@@ -78,6 +78,18 @@ test('a new epoch, a new role, or a cursor that is not yours starts a full pull'
     await change();
     assert.equal((await pull(backend, server, cursor)).reset, true);
   }
+});
+
+test("a server who came from another company gets to the end of their new one's feed", async (t) => {
+  const backend = await backendFor(t);
+  const { context, server } = backend;
+  for (const status of ['pending', 'served', 'served']) await backend.addJob({ status });
+  await removeUser(context, server);
+  const { id: companyId } = await backend.addCompany();
+  const moved = await backend.addUser({ email: server.email, companyId });
+
+  const { jobs, removedIds, more } = await pullJobs(context, moved, undefined, { pageSize: 2 });
+  assert.deepEqual([jobs, removedIds, more], [[], [], false]);
 });
 
 test('no row is missed, with writes between pages and a clock that stands or runs back', async (t) => {
