@@ -7,7 +7,7 @@ import { sendBytes, sendStoredFile } from './send.js';
 import { stampedPhoto } from './stamp.js';
 import { onlyFile, withUpload } from './upload.js';
 
-const fileLimit = ({ kind }) => ({
+const fileLimit = ({ fields: { kind } }) => ({
   what: kind === 'photo' ? 'A photo' : 'A document',
   maxBytes: maxBytesOf(kind),
 });
@@ -18,7 +18,7 @@ export function apiRoutes(api, context) {
       const fields = validate(attachmentSchema, upload.fields);
       const file = onlyFile(upload);
       // The kind may have come after the file, which was then held only to the larger limit.
-      const { what, maxBytes } = fileLimit(fields);
+      const { what, maxBytes } = fileLimit({ fields });
       if (file.sizeBytes > maxBytes) throw tooLarge(what, maxBytes);
       reply.code(201);
       return acceptUpload(context, request.user, fields, file);

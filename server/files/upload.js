@@ -7,8 +7,8 @@ const MAX_FIELDS = 40;
 // Enough for the longest text in any script; validation then names the limit in characters.
 const MAX_FIELD_BYTES = 4 * LIMITS.textLength + 4;
 
-async function* upTo(stream, { what, maxBytes }) {
-  let received = 0;
+async function* upTo(stream, { what, maxBytes, usedBytes = 0 }) {
+  let received = usedBytes;
   for await (const chunk of stream) {
     received += chunk.length;
     if (received > maxBytes) throw tooLarge(what, maxBytes);
@@ -16,7 +16,8 @@ async function* upTo(stream, { what, maxBytes }) {
   }
 }
 
-async function readParts(context, request, { maxFiles = 1, fileLimit }, { fields, files }) {
+async function readParts(context, request, { maxFiles = 1, fileLimit }, upload) {
+  const { fields, files } = upload;
   const limits = {
     fields: MAX_FIELDS,
     fieldSize: MAX_FIELD_BYTES,
@@ -30,7 +31,7 @@ async function readParts(context, request, { maxFiles = 1, fileLimit }, { fields
       const message = maxFiles === 1 ? 'Send one file.' : `Send at most ${maxFiles} files.`;
       throw new Refusal(413, 'too_many_files', message);
     } else {
-      const file = await context.files.receive(upTo(part.file, fileLimit(fields)));
+      const file = await context.files.receive(upTo(part.file, fileLimit(upload)));
       // A browser sends a nameless, empty part for a file input that was left alone.
       if (!part.filename && file.sizeBytes === 0) await file.discard();
       else files.push({ ...file, fileName: safeFileName(part.filename), mimeType: part.mimetype });
@@ -43,7 +44,8 @@ const isOurFault = (error) => isDiskFull(error) || error.syscall !== undefined;
 /**
  * Reads a multipart request into temporary files, and calls `work({ fields, files })`. A file is
  * `{ fileName, mimeType, sizeBytes, sha256, path, keep() }`; those not kept are removed afterwards.
- * `fileLimit(fields so far)` gives `{ what, maxBytes }` for the next file, or throws to refuse it.
+ * `fileLimit(upload so far)` gives `{ what, maxBytes }` for the next file, and with `usedBytes` if
+ * earlier files count against that limit.
  */
 export async function withUpload(context, request, rules, work) {
   if (!request.isMultipart()) {

@@ -6,7 +6,7 @@ import { companyDay } from '../accounts/companyDay.js';
 import { withUpload } from '../files/upload.js';
 import { sendPage } from '../http/pages.js';
 import { Refusal } from '../http/refusal.js';
-import { DOCUMENT_LIMITS, receiveOffer } from './receiveOffer.js';
+import { DOCUMENT_LIMITS, limitAfter, receiveOffer } from './receiveOffer.js';
 
 const FORM_PAGE = new URL('./form.eta', import.meta.url);
 const SENT_PAGE = new URL('./sent.eta', import.meta.url);
@@ -59,9 +59,9 @@ async function submitForm(context, request, reply) {
   let typed = {};
   const rules = {
     maxFiles: DOCUMENT_LIMITS.maxFiles,
-    fileLimit(fields) {
+    fileLimit({ fields, files }) {
       typed = fields;
-      return { what: 'A document', maxBytes: DOCUMENT_LIMITS.bytesEach };
+      return limitAfter(files);
     },
   };
   try {

@@ -2,7 +2,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { parseFee } from '../../domain/offers/fee.js';
 import { offerFormSchema } from '../../domain/schemas/offer.js';
 import { sniffType } from '../files/content.js';
-import { invalid, tooLarge } from '../http/refusal.js';
+import { invalid } from '../http/refusal.js';
 import { validate } from '../http/validate.js';
 import { createOffer, requireRoom } from './createOffer.js';
 import { todayAt } from './read.js';
@@ -12,6 +12,15 @@ export const DOCUMENT_LIMITS = {
   bytesEach: LIMITS.documentBytes,
   bytesInAll: 2 * LIMITS.documentBytes,
 };
+
+/** Whichever limit the next document would reach first. */
+export function limitAfter(files) {
+  const { bytesEach, bytesInAll } = DOCUMENT_LIMITS;
+  const usedBytes = files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  return usedBytes + bytesEach <= bytesInAll
+    ? { what: 'A document', maxBytes: bytesEach }
+    : { what: 'All documents together', maxBytes: bytesInAll, usedBytes };
+}
 
 const EXTENSIONS = {
   'application/pdf': { usual: '.pdf', pattern: /\.pdf$/i },
@@ -30,9 +39,6 @@ async function identify(file) {
 /** Checks what the public form sent, and stores it as an offer. A refused one leaves no file. */
 export async function receiveOffer(context, companyId, { fields, files }) {
   const form = validate(offerFormSchema(await todayAt(context, companyId)), fields);
-  if (files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > DOCUMENT_LIMITS.bytesInAll) {
-    throw tooLarge('All documents together', DOCUMENT_LIMITS.bytesInAll);
-  }
   const identities = await Promise.all(files.map(identify));
   await requireRoom(context, companyId);
   const stored = await Promise.all(files.map((file) => file.keep()));
