@@ -57,7 +57,8 @@ async function drawStamped(context, photo) {
   };
 }
 
-// One at a time: a share page asks for all its photos at once, and each is decoded in memory.
+// One at a time: a share page asks for all its photos at once. Stamped together they would take
+// every worker thread, and uploads from the field would wait behind them.
 let lastStamp = Promise.resolve();
 
 /** A copy of a photo (its attachments row), with its time and place in a band below the picture. */

@@ -37,15 +37,6 @@ async function requireSharedPhoto({ db }, share, id) {
   throw notFound('photo');
 }
 
-// A page asks for all its photos at once. Stamped together they would take every worker thread,
-// and uploads from the field would wait behind them.
-let lastStamp = Promise.resolve();
-function stampInTurn(context, photo) {
-  const stamp = () => stampedPhoto(context, photo);
-  lastStamp = lastStamp.then(stamp, stamp);
-  return lastStamp;
-}
-
 export function sharePageRoutes(app, context) {
   app.get('/share/:token', async ({ params }, reply) => {
     const share = await requireShare(context, params.token);
@@ -70,6 +61,6 @@ export function sharePageRoutes(app, context) {
     const etag = `"${photo.id}"`;
     reply.headers({ etag, 'cache-control': 'private, no-cache' });
     if (headers['if-none-match'] === etag) return reply.code(304).send();
-    return sendBytes(reply, await stampInTurn(context, photo));
+    return sendBytes(reply, await stampedPhoto(context, photo));
   });
 }
