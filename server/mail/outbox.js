@@ -29,7 +29,9 @@ export function startOutbox(context) {
       results.push({ mail });
     } catch (error) {
       if (cutOff.signal.aborted) return;
-      log.warn({ mailId: mail.id, code: error.code, reason: error.message }, 'mail failed');
+      // A spam filter may quote the link that it objects to.
+      const reason = error.message.replace(/\/share\/\S+/g, '/share/…');
+      log.warn({ mailId: mail.id, code: error.code, reason }, 'mail failed');
       results.push({ mail, error });
     }
   }

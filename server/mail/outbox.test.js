@@ -8,6 +8,7 @@ import { startBackend } from '../backend.js';
 import { write } from '../db/transactions.js';
 import { readSettings } from '../settings.js';
 import { temporaryFolder } from '../testing/backend.js';
+import { backendFor } from '../testing/setUp.js';
 import { queueMails, recentMail } from './mails.js';
 import { startMailingBackend } from './testing/mailingBackend.js';
 import { startSmtp } from './testing/smtp.js';
@@ -108,6 +109,20 @@ test('a mail whose result cannot be stored is not sent a second time', async (t)
   await pragma('pragma query_only = off');
   await deliver();
   assert.deepEqual([(await stateOf(backend.context)).status, smtp.messages.length], ['sent', 1]);
+});
+
+test("the log gives a mail server's reason, without a share link that it quotes", async (t) => {
+  const lines = [];
+  const refusal = new Error('550 Blocked: https://jobs.bay.example/share/secret is listed');
+  const { context } = await backendFor(t, {
+    env: { LOG_LEVEL: 'warn' },
+    settings: { mailTransport: { name: 'filter', send: (_mail, done) => done(refusal) } },
+    logTo: { write: (line) => lines.push(line) },
+  });
+  await queue(context, ADA);
+  await context.outbox.wake();
+  assert.match(lines.join(), /550 Blocked/);
+  assert.doesNotMatch(lines.join(), /secret/);
 });
 
 test('a rolled-back write sends nothing, and a long queue sends each mail once', async (t) => {
