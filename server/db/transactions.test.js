@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { addCompany, listCompanies } from '../accounts/companies.js';
 import { withContext } from '../testing/backendProcess.js';
-import { backendFor } from '../testing/setUp.js';
+import { backendFor, refusalOf } from '../testing/setUp.js';
 import { write } from './transactions.js';
 
 test('a commit goes to disk, and references are enforced', async (t) => {
@@ -29,6 +29,18 @@ test('nested writes are one transaction, and callbacks run only after its commit
     (await listCompanies(context)).map(({ name }) => name),
     ['Bay Legal', 'Kept'],
   );
+});
+
+test('a full database is named as such, and takes the same attempt once there is room', async (t) => {
+  const backend = await backendFor(t, { env: { LOG_LEVEL: 'silent' } });
+  const { server, context } = backend;
+  const notes = 'x'.repeat(10_000);
+  const attempt = await backend.prepareAttempt(server, await backend.addJob(), { notes });
+  const send = () => backend.call(server, 'POST', '/api/attempts', attempt);
+  await sql`pragma max_page_count = 1`.execute(context.db);
+  assert.deepEqual(refusalOf(await send()), [507, 'disk_full']);
+  await sql`pragma max_page_count = 100000`.execute(context.db);
+  assert.equal((await send()).status, 201);
 });
 
 test('while an import holds the lock, reads go on and a write waits its turn', async (t) => {

@@ -71,6 +71,8 @@ export async function buildApp(context, extend) {
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: 10 * MINUTE_MS,
     frameworkErrors: sendError,
+    // A request that has arrived is served, also while the backend stops.
+    return503OnClosing: false,
   });
   app.decorateRequest('user', null);
   app.decorateReply('refusalCode', null);
