@@ -12,9 +12,10 @@ export function openArea({ keyValue, files }, root, guard = (write) => write()) 
     remove: (keys) => keyValue.remove(keys.map(path)),
     keys: async (prefix) =>
       (await keyValue.keys(path(prefix))).map((key) => key.slice(root.length + 1)),
+    // Files go first: on a full disk, the database needs room even to delete.
     async clear() {
-      await keyValue.remove(await keyValue.keys(path('')));
       await files.remove(root);
+      await keyValue.remove(await keyValue.keys(path('')));
     },
     files: {
       write: (name, bytes) => guard(() => files.write(path(name), bytes)),

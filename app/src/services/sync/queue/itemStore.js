@@ -16,6 +16,7 @@ const copyOf = (id) => `${COPIES}/${id}.json`;
 export function createItemStore({ kept, onChange }) {
   const items = new Map();
   const byAttempt = new Map();
+  const uncopied = new Set();
   const inTurn = pLimit(1);
 
   const of = (attemptId) => byAttempt.get(attemptId) ?? [];
@@ -34,8 +35,12 @@ export function createItemStore({ kept, onChange }) {
   const readCopy = async (id) =>
     decode(new TextDecoder().decode(await kept.files.read(copyOf(id))));
 
+  // With no room for its copy an item is still saved, and each `load` tries the copy again.
   const writeCopy = (item) =>
-    kept.files.write(copyOf(item.id), new TextEncoder().encode(encode(item))).catch(ignoreFailure);
+    kept.files.write(copyOf(item.id), new TextEncoder().encode(encode(item))).then(
+      () => uncopied.delete(item.id),
+      () => uncopied.add(item.id),
+    );
 
   const read = async (id) =>
     (await kept.getJson(keyOf(id)).catch(ignoreFailure)) ?? readCopy(id).catch(ignoreFailure);
@@ -63,7 +68,9 @@ export function createItemStore({ kept, onChange }) {
         found.forEach(hold);
         if (found.length > 0) onChange(found.map((item) => item.attempt.id));
         // The last run may have ended between an item's write and its copy's.
-        for (const item of found) if (item.syncedAt === null) await writeCopy(item);
+        for (const id of [...uncopied, ...found.map((item) => item.id)]) {
+          if (items.get(id)?.syncedAt === null) await writeCopy(items.get(id));
+        }
       }),
 
     /**

@@ -82,6 +82,36 @@ test('with storage full the job cache gives way, and the jobs stay on screen', a
   assert.ok(phone.state.error instanceof StorageFullError);
 });
 
+test('documents give way even when the database has no room to delete', async () => {
+  const { phone, job, record, setOnline, restart, finish } = await setUp();
+  phone.disk.keyValue.remove = () => Promise.reject(new Error('database or disk is full'));
+  await setOnline(false);
+  await restart();
+  await finish(phone.state.account.cache.files.write(`jobs/${job.id}/a.pdf`, new Uint8Array(9000)));
+  fillDisk(phone);
+
+  assertPhotosOnPhone(phone, await record());
+});
+
+test('a copy that had no room is written later, and outlives a reset', async () => {
+  const { backend, phone, job, queue, signIn, setOnline, restart, finish } = await setUp();
+  const { disk } = phone;
+  await setOnline(false);
+  const saved = await finish(phone.photograph(job));
+  await finish(phone.state.account.cache.clear());
+  disk.capacity = disk.usedBytes() + 2000;
+  await finish(queue().save(saved));
+  assert.equal(disk.blobs.size, 1, 'there is room for the item, but not for its copy');
+
+  disk.capacity = Infinity;
+  await finish(phone.foreground());
+  disk.values.clear();
+  await restart();
+  await setOnline(true);
+  await signIn(phone, backend.server);
+  await assertDelivered(backend, saved, backend.server);
+});
+
 test('then synced attempts give way; an unsent one never does, and Save says why', async () => {
   const { backend, phone, job, queue, record, setOnline, finish } = await setUp();
   const synced = await record();
