@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { Platform } from 'react-native';
 
 // As strict as the real one: `create` throws if the entry is there or its folder isn't, `delete`
 // throws if it is missing, and what is asynchronous takes effect only later.
@@ -90,13 +91,15 @@ export class File extends Entry {
     entries.set(this.path, new Uint8Array());
   }
 
-  /** On a full disk it leaves the part that fitted. */
+  /** A full disk leaves the part that fitted. Android reports no error if some bytes did. */
   async write(content) {
     await later();
     this.create({ overwrite: true });
     const bytes = new Uint8Array(Buffer.from(content));
     const room = Math.max(0, fakeFileSystem.capacityBytes - fakeFileSystem.usedBytes());
     entries.set(this.path, bytes.slice(0, room));
+    const isChannel = typeof content !== 'string' && this.path.startsWith('file:');
+    if (Platform.OS === 'android' && isChannel && room > 0) return;
     if (bytes.length > room) throw new Error('ENOSPC (No space left on device)');
   }
 

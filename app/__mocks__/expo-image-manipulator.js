@@ -1,7 +1,10 @@
+import { Buffer } from 'node:buffer';
 import { File, Paths } from 'expo-file-system';
 
 // Reads the fake camera's photos. Output lands in the cache with no size reported, and native
-// memory is held until `release()`.
+// memory is held until `release()`. On Android a full disk cuts the file off without an error.
+
+const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 
@@ -34,7 +37,8 @@ function imageOf({ width, height, detail }) {
       if (!fakeManipulator.unreleased.has(image)) throw new Error('The image was released');
       const file = new File(Paths.cache, `manipulated-${(imagesSaved += 1)}.jpg`);
       const size = Math.round(width * height * detail * compress);
-      await file.write(JSON.stringify({ width, height, compress }).padEnd(size));
+      const content = JSON.stringify({ width, height, compress }).padEnd(size);
+      await file.write(Buffer.concat([Buffer.from(content), END_OF_IMAGE]));
       return { uri: file.uri, width, height };
     },
   });

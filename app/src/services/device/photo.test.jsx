@@ -3,12 +3,13 @@ import { fakeManipulator } from 'expo-image-manipulator';
 import { capturePhoto } from './camera.js';
 import { compressPhoto } from './photo.js';
 
+beforeEach(() => fakeFileSystem.reset());
+
 async function compress(scene) {
-  fakeFileSystem.reset();
   const original = new File(Paths.document, 'original.jpg');
   await original.write(JSON.stringify(scene));
   const file = new File(await compressPhoto(original.uri, 0.9));
-  return { size: file.size, ...JSON.parse(await file.text()) };
+  return { size: file.size, ...JSON.parse((await file.text()).slice(0, -2)) };
 }
 
 test.each([
@@ -25,6 +26,11 @@ test('quality is lowered until the photo fits 1 MB, leaving no other file or ima
   expect(size).toBeLessThanOrEqual(1_000_000);
   expect(size).toBeGreaterThan(700_000);
   expect([fakeFileSystem.uris().length, fakeManipulator.unreleased.size]).toEqual([2, 0]);
+});
+
+test('a photo that a full disk cuts off is a failure', async () => {
+  fakeFileSystem.capacityBytes = 5000;
+  await expect(compress({ width: 4032, height: 3024, detail: 0.01 })).rejects.toThrow();
 });
 
 test('a photo that cannot be read rejects, and its memory is released', async () => {

@@ -1,5 +1,5 @@
 // In a browser the image manipulator's output is a blob URL.
 
-export const temporarySize = async (uri) => (await (await fetch(uri)).blob()).size;
+export const readTemporary = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer());
 
 export const discardTemporary = (uri) => URL.revokeObjectURL(uri);

@@ -82,7 +82,7 @@ describe.each([
 test('a write that fills the phone leaves the earlier file whole, and no part of itself', async () => {
   await files.write('a.pdf', new Uint8Array([1, 2]));
   fakeFileSystem.capacityBytes = 5;
-  await expect(files.write('a.pdf', new Uint8Array(9))).rejects.toThrow('ENOSPC');
+  await expect(files.write('a.pdf', new Uint8Array(9))).rejects.toThrow('No space');
   expect(await bytesOf(files.read('a.pdf'))).toEqual([1, 2]);
   expect(fakeFileSystem.uris()).toHaveLength(1);
 });

@@ -26,6 +26,8 @@ export const files = {
     try {
       const partial = prepared(partialName);
       await partial.write(bytes);
+      // Android writes what fits, and reports no error.
+      if (partial.size < bytes.length) throw new Error('No space for the whole file');
       await partial.move(fileAt(name), { overwrite: true });
     } finally {
       await files.remove(partialName);
