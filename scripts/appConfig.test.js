@@ -51,3 +51,11 @@ test('Android gives the job cache room, and backs up nothing', () => {
   assert.equal(size.value, '200');
   assert.equal(application.$['android:allowBackup'], 'false');
 });
+
+test('both phones keep the light theme in dark mode', () => {
+  assert.equal(ios.infoPlist.UIUserInterfaceStyle, 'Light');
+  const style = android.strings.resources.string.find(({ $ }) =>
+    $.name.endsWith('user_interface_style'),
+  );
+  assert.equal(style._, 'light');
+});
