@@ -21,6 +21,7 @@ async function storedJobs({ db, companyId }, numbers) {
       'assigneeId',
       'jobs.status',
       'clients.name as clientName',
+      'clients.contacts',
       'lastImports.status as importedStatus',
       'lastImports.assignee as importedAssignee',
       exists(
@@ -36,11 +37,17 @@ async function storedJobs({ db, companyId }, numbers) {
 function clientOf({ clientName, contactName, contactEmail, contactPhone }, headings, stored) {
   if (!headings.clientName) return undefined;
   if (!clientName) return null;
-  if (!headings.contactEmail && clientName === stored?.clientName) return undefined;
-  const [email, ...moreEmails] = contactEmail ?? [];
-  const first = { name: contactName, email, phone: contactPhone };
-  const contacts = [first, ...moreEmails.map((other) => ({ email: other }))];
-  return { name: clientName, contacts: Object.values(first).some(Boolean) ? contacts : [] };
+  const known = clientName === stored?.clientName ? JSON.parse(stored.contacts) : [];
+  const [first, ...others] = headings.contactEmail
+    ? (contactEmail ?? []).map((email) => ({ ...known.find((one) => one.email === email), email }))
+    : known;
+  const main = {
+    ...first,
+    ...(headings.contactName && { name: contactName }),
+    ...(headings.contactPhone && { phone: contactPhone }),
+  };
+  const contacts = [main, ...others].filter((contact) => Object.values(contact).some(Boolean));
+  return { name: clientName, contacts };
 }
 
 function jobOf({ fields, addresses, newId }, headings, stored) {

@@ -39,6 +39,22 @@ test('a column that the file lacks leaves its field alone', async (t) => {
   assert.deepEqual(await getJob(job), job);
 });
 
+test("each of a contact's columns counts by itself", async (t) => {
+  const { row, load, job, getJob } = await withImportedJob(t, { client_contact: 'Joan Alder' });
+  const { client_contact, client_email, client_phone, ...rest } = row;
+  async function contactsAfter(columns) {
+    await load([{ ...rest, ...columns }]);
+    return (await getJob(job)).client.contacts;
+  }
+  assert.deepEqual(await contactsAfter({ client_email }), job.client.contacts);
+  assert.deepEqual(await contactsAfter({ client_phone: '555-0199' }), [
+    { name: 'Joan Alder', email: client_email, phone: '555-0199' },
+  ]);
+  assert.deepEqual(await contactsAfter({ client_email: 'desk@alderfinch.example' }), [
+    { name: '', email: 'desk@alderfinch.example', phone: '' },
+  ]);
+});
+
 test('a job served in the field stays served, whatever the file says', async (t) => {
   const { server, job, addAttempt, reimport } = await withImportedJob(t);
   await addAttempt(server, job, { outcome: 'served', personServed: 'María Núñez' });
