@@ -43,6 +43,7 @@ test('a backup made during uploads serves every attempt acknowledged before it b
   );
   while (!ended) await Promise.all([upload(), upload()]);
   assert.equal(ended.code, 0, ended.stderr);
+  assert.equal((await fs.stat(path.join(folder, 'psj.sqlite'))).mode & 0o077, 0, 'private');
 
   await withRestored(live, folder, async ({ call }, restored) => {
     const { attempts } = (await call(server, 'GET', `/api/jobs/${job.id}`)).body;
