@@ -1,15 +1,22 @@
-import { isAscii, isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
+import { isAscii } from 'node:buffer';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
+import { CommandError } from '../cli/CommandError.js';
 
-// chardet alone takes English prose in UTF-8 for Latin-1, and would garble the one "Núñez" in it.
-const encodingOf = (bytes) => (isUtf8(bytes) ? 'utf8' : chardet.detect(bytes));
+const SPREADSHEET_ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252', 'mac-roman'];
 
-/** Turns a stream of bytes into text. The first chunk that is not plain ASCII sets the encoding. */
+function decoderFor(bytes) {
+  const { encoding } = detect(bytes, { detectEncodings: SPREADSHEET_ENCODINGS });
+  if (!encoding)
+    throw new CommandError('The file is not text. If it is a workbook, save it as CSV.');
+  return iconv.getDecoder(encoding);
+}
+
+/** Turns a stream of bytes into text. Plain ASCII reads alike in each encoding, so it can't choose. */
 export async function* decodeText(chunks) {
   let decoder;
   for await (const chunk of chunks) {
-    if (!isAscii(chunk)) decoder ??= iconv.getDecoder(encodingOf(chunk));
+    if (!isAscii(chunk)) decoder ??= decoderFor(chunk);
     yield decoder ? decoder.write(chunk) : chunk.toString();
   }
 }

@@ -110,7 +110,7 @@ test('a dry run counts the changes and saves none', async (t) => {
 test('a file that is not a jobs file says what is wrong with it', async (t) => {
   const { load } = await importingCompany(t);
   const csv = toCsv(numbered(2, { instructions: '' }));
-  const workbook = Buffer.from([0x50, 0x4b, 3, 4, 20, 0, 0xa7, 0xff, 0x81, 0, 0x9d]);
+  const workbook = Buffer.from(`PK\x03\x04${'\0'.repeat(26)}xl/workbook.xml\xa7\xff`, 'latin1');
   for (const [content, message] of [
     ['', /has no header row/],
     [workbook, /save it as CSV/],

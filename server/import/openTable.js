@@ -11,8 +11,7 @@ function checkHeader(header, path, columns, required) {
   const usualName = (field) => `"${columns[field][0]}"`;
   if (!header) {
     throw new CommandError(
-      `${path} has no header row with columns such as ${required.map(usualName).join(', ')}. ` +
-        'If it is a workbook, save it as CSV first.',
+      `${path} has no header row with columns such as ${required.map(usualName).join(', ')}.`,
     );
   }
   const found = header.places.map(([field]) => field);

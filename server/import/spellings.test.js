@@ -23,6 +23,8 @@ const SPELLINGS = {
     'windows-1252',
   ),
   'UTF-16 with tabs': iconv.encode(toCsv(ROWS, { delimiter: '\t' }), 'utf16le', { addBOM: true }),
+  'UTF-16, big-endian': iconv.encode(CLEAN, 'utf16be', { addBOM: true }),
+  'Mac Roman': iconv.encode(CLEAN, 'macroman'),
   'semicolons and decimal commas': toCsv(
     ROWS.map((row) => ({ ...row, lat: row.lat.replace('.', ','), lng: row.lng.replace('.', ',') })),
     { delimiter: ';' },
