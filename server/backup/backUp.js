@@ -72,5 +72,6 @@ export async function backUp(context, folder, { onProgress } = {}) {
   await fs.rename(path.join(unfinished, DATABASE_FILE), path.join(target, DATABASE_FILE));
   await fs.rm(unfinished, { recursive: true });
   await syncFolder(target);
-  return { folder: target, ...copied };
+  const { size } = await fs.stat(path.join(target, DATABASE_FILE));
+  return { ...copied, folder: target, bytes: copied.bytes + size };
 }
