@@ -82,7 +82,8 @@ export function signInRoutes(app, context) {
       // The form again is an ordinary page; a browser logs any other status as a fault.
       if (error.status >= 429) reply.code(error.status);
       const fault = error.extra.fields ? error.extra : { problem: error.message };
-      return showForm(reply, { parameters, email: request.body?.email ?? '', ...fault });
+      const email = typeof request.body?.email === 'string' ? request.body.email : '';
+      return showForm(reply, { parameters, email, ...fault });
     }
   });
 }

@@ -74,6 +74,9 @@ test('a wrong password and an unknown email get the same page, with typed text a
   const { body } = await submit(backend, { email: '"><b>', password: '' }, { state: '"><b>' });
   assert.ok(body.includes('Enter a valid email address'));
   assert.ok(!body.includes('<b>'));
+  const notText = { email: { toString: 1 } };
+  const reply = await backend.call(null, 'POST', `/oauth/authorize?${signInQuery()}`, notText);
+  assert.ok(reply.body.includes('Must not be an object'));
 });
 
 test('ten failures lock one account from one address, whatever address it claims', async (t) => {
