@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { issueToken, revokeToken } from '../accounts/sessions.js';
 import { startTestBackend } from '../testing/backend.js';
-
-// Each subject lists its routes in <subject>/testing/access.js. A row's `prepare` runs afresh for
-// each caller, with a new job assigned to `backend.server`, and gives the request to send.
+import { rows, requestFor } from './testing/everyRoute.js';
 
 const OK = 'allowed';
 const CALLERS = ['nobody', 'stale', 'guest', 'assignee', 'colleague', 'admin', 'outsider'];
@@ -19,15 +16,6 @@ const RULES = {
   ownAdmins: [401, 401, 403, 403, 403, OK, 404],
   jobHolders: [401, 401, 403, OK, 404, OK, 404],
 };
-
-const SERVER_FOLDER = new URL('../', import.meta.url);
-const tables = fs
-  .readdirSync(SERVER_FOLDER)
-  .map((subject) => new URL(`${subject}/testing/access.js`, SERVER_FOLDER))
-  .filter((file) => fs.existsSync(file));
-const rows = (await Promise.all(tables.map((file) => import(file)))).flatMap(
-  ({ accessRows }) => accessRows,
-);
 
 const routes = [];
 let backend;
@@ -66,21 +54,13 @@ test('every route has a row in the access table, and every row a route', () => {
   assert.deepEqual([...new Set(rows.map(({ route }) => route))].sort(), routes.sort());
 });
 
-for (const { route, note = '', allows, except, prepare } of rows) {
-  test(`${route} ${note}`.trim(), async () => {
-    const [method, pattern] = route.split(' ');
+for (const row of rows) {
+  const { title, allows, except } = row;
+  test(title, async () => {
     const answers = {};
     for (const name of CALLERS) {
       const caller = await callerCalled(name);
-      const job = await backend.addJob();
-      const request = { path: pattern, ...(await prepare?.({ backend, job, caller })) };
-      const { status } = await backend.call(
-        caller,
-        method,
-        request.path,
-        request.body,
-        request.headers,
-      );
+      const { status } = await backend.call(caller, ...(await requestFor(row, backend, caller)));
       answers[name] = status < 400 ? OK : status;
     }
     const rule = Object.fromEntries(CALLERS.map((name, index) => [name, RULES[allows][index]]));

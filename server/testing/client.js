@@ -20,7 +20,7 @@ function readBody(response) {
 }
 
 export function accepted({ status, body }) {
-  assert.ok(status < 300, `The backend answered ${status}: ${JSON.stringify(body)}`);
+  if (status >= 300) assert.fail(`The backend answered ${status}: ${JSON.stringify(body)}`);
   return body;
 }
 

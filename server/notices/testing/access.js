@@ -6,7 +6,7 @@ export const accessRows = [
     allows: 'jobHolders',
     async prepare({ backend, job }) {
       const attempt = await backend.addAttempt(backend.server, job);
-      return { path: '/api/notifications', body: { id: randomUUID(), attemptId: attempt.id } };
+      return { body: { id: randomUUID(), attemptId: attempt.id } };
     },
   },
 ];

@@ -13,7 +13,7 @@ const onForm =
   ({ backend }) => ({ path: offerPath(backend.company.id) + suffix, body: makeBody?.() });
 
 export const accessRows = [
-  { route: 'GET /api/offers', allows: 'admins', prepare: () => ({ path: '/api/offers' }) },
+  { route: 'GET /api/offers', allows: 'admins' },
   {
     route: 'POST /api/offers/:id/accept',
     allows: 'ownAdmins',

@@ -1,15 +1,11 @@
 import { addShare, shareOf } from './shares.js';
 
 export const accessRows = [
-  {
-    route: 'GET /api/shares/recipients',
-    allows: 'members',
-    prepare: () => ({ path: '/api/shares/recipients' }),
-  },
+  { route: 'GET /api/shares/recipients', allows: 'members' },
   {
     route: 'POST /api/shares',
     allows: 'jobHolders',
-    prepare: ({ job }) => ({ path: '/api/shares', body: shareOf(job) }),
+    prepare: ({ job }) => ({ body: shareOf(job) }),
   },
   {
     route: 'GET /api/shares/:id',
