@@ -1,12 +1,20 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import { oneAtATime } from '../oneAtATime.js';
 
-// 16 MB a hash, so that a burst of sign-ins stays small; the five passes make up the cost.
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+// A hash takes just over 32 MB, which the allocator hands straight back to the system. It would
+// keep a smaller block, once for each worker thread.
+const COST = { N: 2 ** 15, r: 8, p: 3 };
+const MAX_MEMORY_BYTES = 64_000_000;
 const KEY_BYTES = 32;
 
-const derive = (password, salt, cost) =>
-  promisify(scrypt)(password.normalize('NFC'), salt, KEY_BYTES, cost);
+// A burst of sign-ins then neither adds up nor takes the threads that uploads need.
+const derive = oneAtATime((password, salt, cost) =>
+  promisify(scrypt)(password.normalize('NFC'), salt, KEY_BYTES, {
+    ...cost,
+    maxmem: MAX_MEMORY_BYTES,
+  }),
+);
 
 const format = ({ N, r, p }, salt, key) => ['scrypt', N, r, p, salt, key.toString('hex')].join('$');
 

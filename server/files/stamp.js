@@ -3,6 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { formatOffset, formatStamp } from '../../domain/dates.js';
 import { hasCoordinates } from '../../domain/geo/distance.js';
+import { oneAtATime } from '../oneAtATime.js';
 import { openImage } from './content.js';
 
 const FONT_FILE = createRequire(import.meta.url).resolve(
@@ -57,13 +58,8 @@ async function drawStamped(context, photo) {
   };
 }
 
-// One at a time: a share page asks for all its photos at once. Stamped together they would take
-// every worker thread, and uploads from the field would wait behind them.
-let lastStamp = Promise.resolve();
-
-/** A copy of a photo (its attachments row), with its time and place in a band below the picture. */
-export function stampedPhoto(context, photo) {
-  const copy = lastStamp.then(() => drawStamped(context, photo));
-  lastStamp = copy.catch(() => {});
-  return copy;
-}
+/**
+ * A copy of a photo (its attachments row), with its time and place in a band below the picture.
+ * A share page asks for all its photos at once, which would take the threads that uploads need.
+ */
+export const stampedPhoto = oneAtATime(drawStamped);
