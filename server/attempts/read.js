@@ -28,12 +28,15 @@ async function readAttempts(context, column, values) {
     context,
     rows.map(({ id }) => id),
   );
-  return rows.map((row) => toAttempt(row, notices.get(row.id) ?? [])).sort(oldestFirst);
+  return rows.map((row) => toAttempt(row, notices.get(row.id) ?? []));
 }
 
 /** A Map from job id to its attempts, oldest first. */
-export const attemptsOfJobs = async (context, jobIds) =>
-  groupRows(await readAttempts(context, 'jobId', jobIds), 'jobId');
+export async function attemptsOfJobs(context, jobIds) {
+  const byJob = groupRows(await readAttempts(context, 'jobId', jobIds), 'jobId');
+  for (const attempts of byJob.values()) attempts.sort(oldestFirst);
+  return byJob;
+}
 
 /** An attempt as the API gives it, or undefined. Checks no access. */
 export const readAttempt = async (context, id) => (await readAttempts(context, 'id', [id]))[0];

@@ -10,7 +10,7 @@ function toAttachment(row) {
   const file = { id, jobId, kind, fileName, mimeType, sizeBytes, sha256, createdBy, createdAt };
   if (kind !== 'photo') return file;
   const { capturedAt, lat, lng, accuracyM, mocked } = row;
-  return { ...file, capturedAt, lat, lng, accuracyM, mocked: Boolean(mocked) };
+  return Object.assign(file, { capturedAt, lat, lng, accuracyM, mocked: Boolean(mocked) });
 }
 
 /**
