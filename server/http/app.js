@@ -15,6 +15,7 @@ import * as jobs from '../jobs/routes.js';
 import * as notices from '../notices/routes.js';
 import * as offers from '../offers/routes.js';
 import * as sharing from '../sharing/routes.js';
+import { closeGracefully } from './closing.js';
 import { sendError } from './errors.js';
 import { pageAssetRoutes } from './pages.js';
 import { notFound } from './refusal.js';
@@ -82,6 +83,7 @@ export async function buildApp(context, extend) {
     reply.header('cache-control', 'no-store');
   });
   app.addHook('onResponse', logRequest);
+  closeGracefully(app);
   await addPlugins(app, context);
   await extend?.(app, context);
 

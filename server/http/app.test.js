@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import net from 'node:net';
 import { test } from 'node:test';
 import { LIMITS } from '../../domain/limits.js';
 import { codeFor, signIn } from '../accounts/testing/signIn.js';
@@ -97,15 +99,16 @@ for (const [situation, env, ip] of [
   });
 }
 
-test('stopping lets a request under way finish', async (t) => {
+test('stopping lets a request under way finish, and waits for no unused connection', async (t) => {
   let finish;
   const extend = (app) => app.get('/slow', () => new Promise((resolve) => (finish = resolve)));
   const backend = await backendFor(t, { extend });
+  const unused = net.connect(new URL(backend.url).port, '127.0.0.1');
+  await once(unused, 'connect');
   const reply = backend.call(null, 'GET', '/slow');
   await until(() => finish);
   const stopped = backend.stop();
-  const isHealthy = () => backend.call(null, 'GET', '/api/health').then(({ body }) => body.ok);
-  await until(async () => !(await isHealthy().catch(() => false)));
+  await once(unused, 'close');
   finish('done');
   assert.equal((await reply).body, 'done');
   await stopped;
