@@ -90,7 +90,9 @@ export function removeUser(context, user) {
 
 /** The user with this email and password, or null. */
 export async function userOfCredentials({ db }, { email, password }) {
-  const { passwordHash, ...user } =
-    (await byEmail(db, email).select('passwordHash').executeTakeFirst()) ?? {};
-  return (await passwordMatches(password, passwordHash)) ? user : null;
+  const account = byEmail(db, email);
+  const { passwordHash } = (await account.select('passwordHash').executeTakeFirst()) ?? {};
+  if (!(await passwordMatches(password, passwordHash))) return null;
+  // Checking takes a while, and a password that was reset meanwhile must not earn a session.
+  return (await account.where('passwordHash', '=', passwordHash).executeTakeFirst()) ?? null;
 }

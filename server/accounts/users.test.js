@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
+import { scryptSync } from 'node:crypto';
 import { test } from 'node:test';
 import { backendFor, refusalOf } from '../testing/setUp.js';
 import { addCompany } from './companies.js';
 import { codeFor, signIn, tokenForm } from './testing/signIn.js';
-import { addUser, listUsers, removeUser, setPassword, setRole } from './users.js';
+import {
+  addUser,
+  listUsers,
+  removeUser,
+  setPassword,
+  setRole,
+  userOfCredentials,
+} from './users.js';
 
 test('bad accounts are refused in plain words', async (t) => {
   const { context, company, server } = await backendFor(t);
@@ -46,6 +54,21 @@ test('a new password ends sessions and half-done sign-ins', async (t) => {
   assert.equal((await backend.call(null, 'POST', '/oauth/token', tokenForm(code))).status, 400);
   assert.equal(await codeFor(backend, backend.server), undefined);
   assert.ok(await codeFor(backend, { ...backend.server, password: ' new password ' }));
+});
+
+test('a password that is reset while it is being checked signs nobody in', async (t) => {
+  const { context, server } = await backendFor(t);
+  const checking = userOfCredentials(context, server);
+  await context.db.updateTable('users').set({ passwordHash: null }).execute();
+  assert.equal(await checking, null);
+});
+
+test('a password that was stored at an earlier cost still signs in', async (t) => {
+  const backend = await backendFor(t);
+  const key = scryptSync('old password', 'salt', 32, { N: 16_384, r: 8, p: 5 }).toString('hex');
+  const passwordHash = `scrypt$16384$8$5$salt$${key}`;
+  await backend.context.db.updateTable('users').set({ passwordHash }).execute();
+  assert.ok(await codeFor(backend, { ...backend.server, password: 'old password' }));
 });
 
 test('removing a user ends their sessions, frees their open jobs and keeps their attempts', async (t) => {
