@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
 
-export const ATTACHMENT_KINDS = ['document', 'photo', 'affidavit'];
+const ATTACHMENT_KINDS = ['document', 'photo', 'affidavit'];
 
 export const maxBytesOf = (kind) => (kind === 'photo' ? LIMITS.photoBytes : LIMITS.documentBytes);
 

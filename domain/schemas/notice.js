@@ -1,6 +1,6 @@
 import * as field from './fields.js';
 
-export const NOTICE_TYPES = ['attempt_recorded', 'served'];
+const NOTICE_TYPES = ['attempt_recorded', 'served'];
 
 export const noticeSchema = field.record({
   id: field.id(),

@@ -22,7 +22,7 @@ const eta = new Eta({ autoEscape: true });
 const compiled = new Map();
 
 /** Renders the Eta file at a URL. `<%= %>` escapes, and `it.t` gives the app's words. */
-export function renderTemplate(template, data) {
+function renderTemplate(template, data) {
   if (!compiled.has(template.href)) {
     compiled.set(template.href, eta.compile(fs.readFileSync(template, 'utf8')));
   }
