@@ -109,6 +109,22 @@ export class File extends Entry {
     return entries.get(this.path).slice();
   }
 
+  open() {
+    this.assertExists();
+    const handle = {
+      offset: 0,
+      close() {
+        handle.offset = null;
+      },
+      readBytes: async (length) => {
+        const bytes = await this.bytes();
+        if (handle.offset === null) throw new Error('file handle is closed');
+        return bytes.slice(handle.offset, (handle.offset += length));
+      },
+    };
+    return handle;
+  }
+
   async base64() {
     return Buffer.from(await this.bytes()).toString('base64');
   }
