@@ -1,10 +1,14 @@
-import { STATUS_CODES } from 'node:http';
 import { LIMITS } from '../../domain/limits.js';
 import { isDiskFull } from '../db/sqlite.js';
 import { sendPage } from './pages.js';
 import { Refusal, tooLarge } from './refusal.js';
 
 const MESSAGE_PAGE = new URL('./pages/message.eta', import.meta.url);
+
+function pageTitle(status) {
+  if (status >= 500) return 'Something went wrong';
+  return status === 429 ? 'Please try later' : 'This page cannot be opened';
+}
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
@@ -30,5 +34,5 @@ export function sendError(error, request, reply) {
   if (/^\/api(\/|$)/.test(request.url)) {
     return reply.type('application/json').send({ error: { code, message }, ...extra });
   }
-  return sendPage(reply, MESSAGE_PAGE, { title: STATUS_CODES[status], message });
+  return sendPage(reply, MESSAGE_PAGE, { title: pageTitle(status), message });
 }

@@ -41,6 +41,7 @@ main,
   color: #fff;
   font-size: 1.2rem;
   font-weight: 700;
+  line-height: 1.2;
 }
 .toolbar div {
   display: flex;
@@ -69,6 +70,11 @@ p {
 }
 a {
   color: var(--primary);
+}
+.action {
+  display: inline-block;
+  padding-block: 13px;
+  font-weight: 700;
 }
 img {
   max-width: 100%;
@@ -138,6 +144,16 @@ button {
   background: #fff;
   color: inherit;
   font: inherit;
+}
+::file-selector-button {
+  margin-right: 8px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--primary);
+  font: inherit;
+  font-weight: 700;
+  cursor: pointer;
 }
 [aria-invalid='true'] {
   border: 2px solid var(--error);
