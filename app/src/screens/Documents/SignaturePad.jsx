@@ -1,22 +1,24 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../core/i18n.js';
 import { colors, radius, space } from '../../core/theme.js';
 
-const pointOf = ({ nativeEvent }) => [nativeEvent.locationX, nativeEvent.locationY];
-
 /** Turns touches into strokes, which `children` draw. `onChange` takes an updater of the strokes. */
 export function SignaturePad({ invalid, onChange, children }) {
-  function begin(event) {
-    const point = pointOf(event);
-    onChange((strokes) => [...strokes, [point]]);
+  const finger = useRef(null);
+
+  function begin({ nativeEvent: { identifier, locationX, locationY, pageX, pageY } }) {
+    finger.current = { identifier, left: pageX - locationX, top: pageY - locationY };
+    onChange((strokes) => [...strokes, [[locationX, locationY]]]);
   }
 
-  function extend(event) {
-    const point = pointOf(event);
-    onChange((strokes) => [
-      ...strokes.slice(0, -1),
-      [...(strokes[strokes.length - 1] ?? []), point],
-    ]);
+  // Android measures a moving touch's location from whichever view it is over, even off the pad.
+  function extend({ nativeEvent: { changedTouches } }) {
+    const { identifier, left, top } = finger.current;
+    const touch = changedTouches.find((each) => each.identifier === identifier);
+    if (!touch) return;
+    const point = [touch.pageX - left, touch.pageY - top];
+    onChange((strokes) => [...strokes.slice(0, -1), [...(strokes.at(-1) ?? []), point]]);
   }
 
   return (
@@ -51,7 +53,7 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   invalid: { borderColor: colors.error },
-  // A touch is measured from the view under it, which has to be the pad itself.
+  // A stroke's first touch is measured from the view under it, which has to be the pad itself.
   untouchable: { pointerEvents: 'none' },
   line: {
     position: 'absolute',

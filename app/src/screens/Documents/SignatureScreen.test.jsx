@@ -1,9 +1,10 @@
 import { fakeSkia } from '@shopify/react-native-skia';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeFileSystem } from 'expo-file-system';
+import { fitToImage, svgPathOf } from '../../../../domain/signature/strokes.js';
 import { freshPhone, setOnline } from '../../../testing/fakePhone.js';
 import { openFromDrawer, press, renderApp } from '../../../testing/renderApp';
-import { drawSignature, drawStroke } from './testing/pad.js';
+import { drawSignature, drawStroke, touchPad } from './testing/pad.js';
 
 let standIn;
 
@@ -46,6 +47,19 @@ test('a signature is redrawn on a fixed surface and shown in Settings, until it 
   await waitFor(() => expect(screen.queryByLabelText('Signature pad')).toBeNull());
   expect(standIn.server.signatureId).not.toBe(first);
   expect(signaturesOnPhone()).toEqual([expect.stringContaining(standIn.server.signatureId)]);
+});
+
+test('a stroke follows its finger off the pad, and ignores a second finger', async () => {
+  const stroke = [
+    [20, 120],
+    [60, 260],
+    [120, 100],
+  ];
+  await drawStroke(...stroke);
+  await touchPad('responderMove', [300, 200], 1);
+  await press('Save');
+  await screen.findByLabelText('Your saved signature');
+  expect(fakeSkia.surfaces[0].paths).toEqual(fitToImage([stroke]).map(svgPathOf));
 });
 
 test('a save that fails says why, and keeps the drawing', async () => {

@@ -1,13 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-/** Draws one stroke on the signature pad, through `[x, y]` points. */
-export async function drawStroke(...points) {
-  const pad = await screen.findByLabelText('Signature pad');
-  for (const [index, [locationX, locationY]] of points.entries()) {
-    await fireEvent(pad, index === 0 ? 'responderGrant' : 'responderMove', {
-      nativeEvent: { locationX, locationY },
-    });
-  }
+const PAD = { left: 12, top: 140, height: 220 };
+
+/** Fires one touch at `[x, y]` of the pad. Below the pad it is located as Android does it. */
+export async function touchPad(name, [x, y], identifier = 0) {
+  const touch = {
+    identifier,
+    pageX: PAD.left + x,
+    pageY: PAD.top + y,
+    locationX: x,
+    locationY: y > PAD.height ? y - PAD.height : y,
+  };
+  await fireEvent(await screen.findByLabelText('Signature pad'), name, {
+    nativeEvent: { ...touch, changedTouches: [touch] },
+  });
+}
+
+export async function drawStroke(first, ...rest) {
+  await touchPad('responderGrant', first);
+  for (const point of rest) await touchPad('responderMove', point);
 }
 
 export const drawSignature = () => drawStroke([20, 120], [90, 40], [160, 130], [280, 90]);
