@@ -19,6 +19,8 @@ test('check 2: Offer accepted', async (t) => {
   const { backend, phoneOf, mailTo } = await setUpMailingCompany(t);
   const offer = await addOffer(backend);
   const admin = await inboxOf(phoneOf, backend.admin);
+  await cardOf(admin, offer.fromName).waitFor();
+  await assertAccessible(admin.page);
   await admin.button('Accept').click();
   await admin.button('Assign to: Alex Admin (you)').click();
   await admin.page.getByRole('radio', { name: 'Sam Server' }).click();

@@ -1,4 +1,3 @@
-import { saveToDevice } from '../services/device/saveFile';
 import { acceptOffer, declineOffer, useOffersStore } from '../store/offers.js';
 import { currentAccount } from '../store/runtime.js';
 
@@ -9,9 +8,9 @@ export function useOffer(offerId) {
     offer,
     accept: (choice) => acceptOffer(offerId, choice),
     decline: (form) => declineOffer(offerId, form),
-    async saveDocument({ id, fileName, mimeType }) {
-      const bytes = await currentAccount().api.downloadOfferDocument(offerId, id);
-      return saveToDevice({ fileName, mimeType, bytes });
-    },
+    download: async (document) => ({
+      ...document,
+      bytes: await currentAccount().api.downloadOfferDocument(offerId, document.id),
+    }),
   };
 }

@@ -39,16 +39,19 @@ async function answer(request) {
     useOffersStore.setState(({ offers }) => ({
       offers: offers?.map((offer) => (offer.id === answered.id ? answered : offer)) ?? null,
     }));
+    return answered;
   } catch (error) {
     if (error.status === 409) await loadOffers();
     throw error;
   }
 }
 
+/** Resolves to the offer's job, unless the pull that brings it fails. */
 export async function acceptOffer(offerId, choice) {
   const account = currentAccount();
-  await answer(account.api.acceptOffer(offerId, choice));
+  const { jobId } = await answer(account.api.acceptOffer(offerId, choice));
   await account.syncNow();
+  return account.findJob(jobId);
 }
 
 export const declineOffer = (offerId, form) =>

@@ -3,7 +3,7 @@ import { Fact } from '../../components/molecules/Fact';
 import { Panel } from '../../components/molecules/Panel';
 import { StaffPicker } from '../../components/molecules/StaffPicker';
 import { t } from '../../core/i18n.js';
-import { showToast } from '../../core/toast.js';
+import { showErrorToast, showToast } from '../../core/toast.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useOffer } from '../../hooks/useOffer.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -12,14 +12,16 @@ import { AnswerScreen } from './AnswerScreen';
 import { OfferDocument } from './OfferDocument';
 
 export function AcceptOfferScreen({ navigation, route }) {
-  const { offer, accept, saveDocument } = useOffer(route.params.offerId);
+  const { offer, accept, download } = useOffer(route.params.offerId);
   const { user } = useSession();
   const staff = useStaff();
   const [assigneeId, setAssigneeId] = useState(user.id);
 
   const answer = useAction(async () => {
-    await accept({ assigneeId });
-    showToast(t('offers.accepted'));
+    const job = await accept({ assigneeId });
+    // Accepting again succeeds, and leaves the job with whoever was chosen first.
+    if (job && job.assigneeId !== assigneeId) showErrorToast(t('offers.acceptedEarlier'));
+    else showToast(t('offers.accepted'));
     if (navigation.isFocused()) navigation.goBack();
   });
 
@@ -38,7 +40,7 @@ export function AcceptOfferScreen({ navigation, route }) {
         <Fact label={t('offers.sender')} value={offer?.fromEmail} />
         <Fact label={t('offers.description')} value={offer?.description} />
         {offer?.documents.map((document) => (
-          <OfferDocument key={document.id} document={document} onSave={saveDocument} />
+          <OfferDocument key={document.id} document={document} download={download} />
         ))}
       </Panel>
     </AnswerScreen>

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { freshPhone, setOnline } from '../../../testing/fakePhone.js';
-import { press, renderApp } from '../../../testing/renderApp';
+import { openFromDrawer, press, renderApp } from '../../../testing/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -12,8 +12,7 @@ beforeEach(() => {
 
 async function openInbox() {
   await renderApp(standIn, standIn.admin);
-  // Under jest the drawer never slides into view, so its row is tapped where it is.
-  await fireEvent.press(await screen.findByText('Offers', { includeHiddenElements: true }));
+  await openFromDrawer('Offers');
 }
 
 test('an empty inbox offers its link to copy', async () => {
@@ -36,6 +35,16 @@ test('accepting assigns the job to the chosen server', async () => {
   expect([...standIn.jobs.values()]).toMatchObject([
     { sourceOfferId: offer.id, assigneeId: standIn.server.id },
   ]);
+});
+
+test('an admin is told when the offer had already been accepted for someone else', async () => {
+  const offer = standIn.addOffer();
+  await openInbox();
+  await press('Accept');
+  const job = standIn.addJob({ assigneeId: standIn.server.id });
+  standIn.offers.set(offer.id, { ...offer, state: 'accepted', jobId: job.id });
+  await press('Accept');
+  await screen.findByText(/already accepted, so your choice of staff was not used/);
 });
 
 test('declining waits for a reason, and keeps it through a failure and a Back', async () => {
