@@ -1,7 +1,7 @@
 import fontkit from '@pdf-lib/fontkit';
 import { PDFDocument } from 'pdf-lib';
 import { t } from '../../core/i18n.js';
-import { attemptEntries, attemptHeading, executedOn, say } from './affidavitWording.js';
+import { attemptEntries, attemptHeading, executedOn, footer, say } from './affidavitWording.js';
 import { createSheet, LINE_HEIGHT, TEXT_WIDTH } from './sheet.js';
 import { createTypeface } from './typeface.js';
 
@@ -101,7 +101,7 @@ export async function buildAffidavitPdf({ facts, signaturePng, fonts }) {
   writeCaption(sheet, facts, title);
   writeStatement(sheet, facts);
   writeClosing(sheet, facts, await pdf.embedPng(signaturePng));
-  sheet.footers((page, pages) => say('footer', { title, number: facts.jobNumber, page, pages }));
+  sheet.footers((page, pages) => footer(facts, { title, page, pages }));
 
   return { bytes: await pdf.save(), unprintable: [...unprintable] };
 }

@@ -95,7 +95,8 @@ test('long notes flow onto more pages, whole and inside the margins', async () =
   assert.deepEqual(pages.join(' ').match(/word\d+/g), words);
   assert.ok(boxes.every(({ left, right, top }) => left >= 71 && right <= 541 && top >= 70));
   assert.match(pages.at(-1), /penalty of perjury.*Łukasz Wójcik/);
-  assert.ok(pages[1].endsWith(`Job 2027-0142 · Page 2 of ${pages.length}`));
+  const footer = 'Affidavit of Service · Case No. CGC-26-611482 · Job 2027-0142';
+  assert.ok(pages[1].endsWith(`Page 2 of ${pages.length} · ${footer}`));
 });
 
 test('facts that nobody gave are left blank', async () => {

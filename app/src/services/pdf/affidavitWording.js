@@ -11,6 +11,17 @@ export const say = (key, values) => t(`affidavit.paper.${key}`, values);
 
 export const executedOn = (day) => say('executed', { date: formatDay(day, LONG_DATE) });
 
+/** It names the case, so that a clerk can file a page that came loose. */
+export const footer = ({ caseNumber, jobNumber }, { title, page, pages }) =>
+  [
+    say('pageOf', { page, pages }),
+    title,
+    caseNumber && `${say('caseNumber')} ${caseNumber}`,
+    say('job', { number: jobNumber }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
 export const attemptHeading = ({ attemptedAt }, index) =>
   say('attempt', {
     number: index + 1,
