@@ -8,9 +8,9 @@ const LEE = 'lee@swift.example';
 
 const tick = ({ page }, name) => page.getByRole('checkbox', { name }).click();
 
-async function openOnlyJob(phoneOf, user) {
+async function phoneOnJob(phoneOf, user, job) {
   const phone = await phoneOf(user);
-  await phone.page.getByTestId('job-card').click();
+  await phone.openJob(job);
   return phone;
 }
 
@@ -19,7 +19,7 @@ test('a share mails a link to a page that shows only what was ticked', async (t)
   const job = await backend.addJob({ instructions: 'Gate code 4471' });
   await backend.addAttempt(backend.server, job, { notes: 'Lights on', photos: 2 });
   await backend.addAttempt(backend.server, job, { outcome: 'bad_address', notes: 'Moved away' });
-  const phone = await openOnlyJob(phoneOf, backend.server);
+  const phone = await phoneOnJob(phoneOf, backend.server, job);
   await phone.button('Share').click();
 
   await phone.button('Send').click();
@@ -50,8 +50,8 @@ test('a share mails a link to a page that shows only what was ticked', async (t)
 
 test('a share whose reply is lost keeps its choices, and mails once', async (t) => {
   const { backend, phoneOf, mailTo } = await setUpMailingCompany(t);
-  await backend.addJob();
-  const phone = await openOnlyJob(phoneOf, backend.server);
+  const job = await backend.addJob();
+  const phone = await phoneOnJob(phoneOf, backend.server, job);
   await phone.button('Share').click();
   await tick(phone, 'Ada Okafor');
   phone.expectFault(/ERR_FAILED/);
@@ -71,7 +71,7 @@ test('a failed notice shows Resend, which mails only the contact that was refuse
   const job = await backend.addJob({ client: { name: 'Okafor Law Group', contacts } });
   smtp.refusals.set(LEE, 550);
   await backend.addAttempt(backend.server, job, { notifyClient: true });
-  const phone = await openOnlyJob(phoneOf, backend.server);
+  const phone = await phoneOnJob(phoneOf, backend.server, job);
   await phone.page.getByRole('button', { name: /Not served/ }).click();
   await phone.text('Failed', { exact: true }).waitFor();
 

@@ -1,34 +1,22 @@
-import { useEffect, useState } from 'react';
 import { mailableContacts } from '../../../domain/notices/recipients.js';
 import { currentAccount } from '../store/runtime.js';
+import { useLoadedOnline } from './useLoadedOnline.js';
 import { useSession } from './useSession.js';
 import { useStaff } from './useStaff.js';
-import { useSyncStatus } from './useSyncStatus.js';
 
-function useOtherServers() {
-  const { online } = useSyncStatus();
-  const [emails, setEmails] = useState([]);
-  useEffect(() => {
-    // These only save typing, so the form works without them.
-    currentAccount()
-      .api.getShareRecipients()
-      .then(
-        ({ otherServers }) => setEmails(otherServers),
-        () => {},
-      );
-  }, [online]);
-  return emails;
-}
+const loadRecipients = () => currentAccount().api.getShareRecipients();
 
 /** Who can be ticked, as `{ id, people: [{ name, email }] }` groups. Nobody is listed twice. */
 export function useShareRecipients(job, chosen) {
   const { user } = useSession();
+  // These only save typing, so the form works without them.
+  const otherServers = useLoadedOnline(loadRecipients).value?.otherServers ?? [];
   const candidates = {
     client: mailableContacts(job.client),
     staff: useStaff()
       .filter(({ id }) => id !== user.id)
       .map(({ displayName, email }) => ({ name: displayName, email })),
-    others: useOtherServers().map((email) => ({ email })),
+    others: otherServers.map((email) => ({ email })),
     typed: chosen.map((email) => ({ email })),
   };
   const listed = new Set();
