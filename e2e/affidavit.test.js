@@ -4,13 +4,7 @@ import sharp from 'sharp';
 import { pageTexts } from '../app/src/services/pdf/testing/poppler.js';
 import { putSignature, SERVED } from '../server/affidavits/testing/signing.js';
 import { assertAccessible } from './testing/accessibility.js';
-import {
-  attachmentRow,
-  confirmSigning,
-  drawSignature,
-  openJob,
-  pdfPages,
-} from './testing/documents.js';
+import { attachmentRow, confirmSigning, drawSignature, pdfPages } from './testing/documents.js';
 import { setUpCompany } from './testing/fixtures.js';
 
 const CASE = {
@@ -38,14 +32,14 @@ async function servedJob(t, { attempt, signed = true } = {}) {
 }
 
 async function openAffidavit(phone, job) {
-  await openJob(phone, job);
+  await phone.openJob(job);
   await phone.button('Sign affidavit').click();
 }
 
 test('check 9: Signing', async (t) => {
   const { job, openPhone, affidavits } = await servedJob(t);
   const phone = await openPhone();
-  await openJob(phone, job);
+  await phone.openJob(job);
   const loaded = await phone.page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => name),
   );
@@ -122,7 +116,7 @@ for (const [timezoneId, offset] of [
     const attempt = { attemptedAt: '2027-01-04T23:30:00.000-05:00' };
     const { job, openPhone, affidavits } = await servedJob(t, { attempt });
     const phone = await openPhone({ timezoneId });
-    await openJob(phone, job);
+    await phone.openJob(job);
 
     for (const clock of ['00:30', '23:30']) {
       await phone.page.clock.setFixedTime(`2027-01-06T${clock}${offset}`);

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { scannedPdf, textPdf } from '../app/src/services/pdf/testing/samples.js';
 import { makePhoto } from '../server/testing/photos.js';
 import { assertAccessible } from './testing/accessibility.js';
-import { attachmentRow, openJob, pdfPages } from './testing/documents.js';
+import { attachmentRow, pdfPages } from './testing/documents.js';
 import { setUpCompany } from './testing/fixtures.js';
 
 /** A phone on the detail of a job that has these documents. */
@@ -14,7 +14,7 @@ async function jobWith(t, ...documents) {
   const job = await backend.addJob();
   for (const document of documents) await backend.addDocument(job, document);
   const phone = await phoneOf(backend.server);
-  await openJob(phone, job);
+  await phone.openJob(job);
   return { backend, job, phone };
 }
 
@@ -34,7 +34,7 @@ test('check 10: Document download', async (t) => {
   assert.deepEqual(await fs.readFile(await download.path()), Buffer.from(bytes));
 
   await phone.page.reload();
-  await openJob(phone, job);
+  await phone.openJob(job);
   await phone.setOffline(true);
   await attachmentRow(phone, 'Summons.pdf.*Available offline').click();
   await pdfPages(phone).getByText('Summons, page 1').waitFor();
@@ -89,26 +89,80 @@ test('a scan in JBIG2 and JPEG 2000 is decoded', async (t) => {
   assert.deepEqual([...quarters.subarray(9)], [220, 0, 0]);
 });
 
-test('an image opens, and a file that cannot be shown can still be saved', async (t) => {
+/** Takes features away from the pdf.js page, before it starts. */
+const inPdfPage = ({ page }, change) =>
+  page.addInitScript(`if (window !== window.top) (${change})()`);
+
+test('a PDF opens without the functions that iOS 16 lacks', async (t) => {
+  const { phone } = await jobWith(t, { bytes: await textPdf('Summons') });
+  await inPdfPage(phone, () => {
+    delete Promise.withResolvers;
+    delete AbortSignal.any;
+    delete ArrayBuffer.prototype.transferToFixedLength;
+    delete Response.prototype.bytes;
+    delete Blob.prototype.bytes;
+  });
+  await attachmentRow(phone, 'Summons.pdf').click();
+  await phone.text('Page 1 of 1').waitFor();
+  const { channels } = await sharp(await pdfPages(phone).locator('canvas').screenshot()).stats();
+  assert.ok(channels[0].min < 100, 'the words are drawn');
+});
+
+test('a device on which pdf.js cannot start says so, and can save the file', async (t) => {
+  const { phone } = await jobWith(t, { bytes: await textPdf('Summons') });
+  await inPdfPage(phone, () => delete window.ResizeObserver);
+  phone.expectFault(/ResizeObserver/);
+  await attachmentRow(phone, 'Summons.pdf').click();
+  await phone.text('This device cannot show PDFs').waitFor();
+  await phone.button('Save to device').click({ trial: true });
+});
+
+test('an image fills the width, and zooms by button and by pinch', async (t) => {
+  const bytes = await makePhoto();
+  const { phone } = await jobWith(t, { fileName: 'Gate.jpg', mimeType: 'image/jpeg', bytes });
+  await attachmentRow(phone, 'Gate.jpg').click();
+  const zoomIs = (least, most) =>
+    phone.page.waitForFunction(
+      ([from, to]) => {
+        const image = document.querySelector('img[alt="Gate.jpg"]');
+        const zoom = image?.naturalWidth && image.getBoundingClientRect().width / window.innerWidth;
+        return zoom >= from && zoom <= to;
+      },
+      [least, most],
+    );
+  await zoomIs(1, 1);
+  await phone.button('Zoom in').click();
+  await zoomIs(1.599, 1.601);
+  await phone.button('Zoom out').click();
+  await zoomIs(1, 1.001);
+
+  const screen = await phone.context.newCDPSession(phone.page);
+  const touch = (type, xs) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xs.map((x, id) => ({ id, x, y: 400 })),
+    });
+  await touch('touchStart', [175, 215]);
+  for (let apart = 30; apart <= 150; apart += 10)
+    await touch('touchMove', [195 - apart, 195 + apart]);
+  await touch('touchEnd', []);
+  await zoomIs(2, 6);
+});
+
+test('a file that cannot be shown can still be saved', async (t) => {
   const { phone } = await jobWith(
     t,
-    { fileName: 'Gate.jpg', mimeType: 'image/jpeg', bytes: await makePhoto() },
     { fileName: 'Torn.pdf', bytes: Buffer.from('%PDF-1.7\nand no more') },
     { fileName: 'Note.html', mimeType: 'text/html', bytes: Buffer.from('<h1>Hello</h1>') },
-  );
-
-  await attachmentRow(phone, 'Gate.jpg').click();
-  await phone.page.waitForFunction(
-    () => document.querySelector('img[alt="Gate.jpg"]')?.naturalWidth > 0,
   );
 
   for (const [name, message] of [
     ['Torn.pdf', 'This file cannot be shown'],
     ['Note.html', 'No preview for this kind of file'],
   ]) {
-    await phone.button('Back').click();
     await attachmentRow(phone, name).click();
     await phone.text(message).waitFor();
     assert.ok(await phone.button('Save to device').isEnabled());
+    await phone.button('Back').click();
   }
 });

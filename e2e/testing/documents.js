@@ -1,8 +1,3 @@
-/** Opens Job detail from the job's card in the list. */
-export async function openJob({ page }, job) {
-  await page.getByTestId('job-card').filter({ hasText: job.number }).click();
-}
-
 export const attachmentRow = ({ page }, name) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) });
 

@@ -27,26 +27,28 @@ async function dataBlocks() {
   return (await Promise.all(blocks)).join('\n');
 }
 
-async function bundle() {
+async function bundle(entry, { format, target }) {
   const { outputFiles } = await build({
-    entryPoints: [fromRoot('scripts/assets/pdfViewer/main.js')],
+    entryPoints: [fromRoot(`scripts/assets/pdfViewer/${entry}`)],
     bundle: true,
     minify: true,
-    format: 'esm',
-    target: ['safari16.4', 'chrome110'],
+    format,
+    target,
     loader: { '.svg': 'dataurl', '.gif': 'dataurl' },
     outdir: 'unwritten',
     write: false,
   });
-  const output = (extension) => outputFiles.find((file) => file.path.endsWith(extension)).text;
+  const output = (extension) => outputFiles.find((file) => file.path.endsWith(extension))?.text;
   return { script: output('.js'), style: output('.css') };
 }
 
-// The page can reach no network, and runs no script but its own.
-const securityPolicy = (script) =>
+const hashOf = ({ script }) => `'sha256-${createHash('sha256').update(script).digest('base64')}'`;
+
+// The page can reach no network, and runs no scripts but its own.
+const securityPolicy = (bundles) =>
   [
     "default-src 'none'",
-    `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}' 'wasm-unsafe-eval'`,
+    `script-src ${bundles.map(hashOf).join(' ')} 'wasm-unsafe-eval'`,
     "style-src 'unsafe-inline'",
     'img-src data: blob:',
     'font-src data:',
@@ -54,17 +56,22 @@ const securityPolicy = (script) =>
 
 /** One self-contained page that shows whichever PDF the app posts to it. */
 export default async function writePdfViewer() {
-  const [{ script, style }, data] = await Promise.all([bundle(), dataBlocks()]);
+  const [prelude, viewer, data] = await Promise.all([
+    bundle('olderDevices.js', { format: 'iife', target: 'es2015' }),
+    bundle('main.js', { format: 'esm', target: ['safari16.4', 'chrome125'] }),
+    dataBlocks(),
+  ]);
   const page = `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="${securityPolicy(script)}">
+<meta http-equiv="Content-Security-Policy" content="${securityPolicy([prelude, viewer])}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>PDF</title>
-<style>${style}</style>
+<style>${viewer.style}</style>
 <div id="pages" role="main" tabindex="0"><div class="pdfViewer"></div></div>
 ${data}
-<script type="module">${script}</script>
+<script>${prelude.script}</script>
+<script type="module">${viewer.script}</script>
 </html>
 `;
   await writeFile(fromRoot('app/generated/pdfViewer.html'), page);

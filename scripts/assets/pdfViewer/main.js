@@ -58,4 +58,5 @@ listenToApp({
   open: () => open(received.splice(0)).catch(reportFailure),
   zoom: ({ factor }) => zoom.step(factor),
 });
+window.viewerStarted = true;
 tellApp({ type: 'ready' });

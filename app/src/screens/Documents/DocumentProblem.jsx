@@ -10,6 +10,7 @@ const LOOKS = {
   failed: { icon: 'alert-circle-outline', retries: true },
   unsupported: { icon: 'file-question-outline' },
   unreadable: { icon: 'file-alert-outline' },
+  outdated: { icon: 'cellphone-arrow-down' },
   locked: { icon: 'file-lock-outline' },
 };
 

@@ -1,36 +1,43 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ResumableZoom } from 'react-native-zoom-toolkit';
+import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { colors } from '../../core/theme.js';
 import { DocumentProblem } from './DocumentProblem';
+import { PageBar } from './PageBar';
 
-/** An image to pinch, double-tap and pan. */
+/** An image to pinch, double-tap and pan. It keeps its own pixels, so that small print zooms sharp. */
 export function ImageView({ uri, label }) {
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const zoom = useRef(null);
+  const [stage, setStage] = useState({ width: 0, height: 0 });
+  const [ratio, setRatio] = useState(null);
   const [unreadable, setUnreadable] = useState(false);
   const measure = ({ nativeEvent: { layout } }) =>
-    setSize({ width: layout.width, height: layout.height });
+    setStage({ width: layout.width, height: layout.height });
 
   if (unreadable) return <DocumentProblem name="unreadable" />;
   return (
-    <View style={styles.stage} onLayout={measure}>
-      <ResumableZoom maxScale={6}>
-        <Image
-          source={{ uri }}
-          accessible
-          accessibilityLabel={label}
-          contentFit="contain"
-          allowDownscaling={false}
-          cachePolicy="none"
-          style={size}
-          onError={() => setUnreadable(true)}
-        />
-      </ResumableZoom>
-    </View>
+    <>
+      <View style={styles.stage} onLayout={measure}>
+        <ResumableZoom ref={zoom} maxScale={6} extendGestures>
+          <Image
+            source={{ uri }}
+            accessible
+            accessibilityLabel={label}
+            contentFit="contain"
+            allowDownscaling={false}
+            cachePolicy="none"
+            style={ratio ? fitContainer(ratio, stage) : stage}
+            onLoad={({ source: { width, height } }) => setRatio(width / height)}
+            onError={() => setUnreadable(true)}
+          />
+        </ResumableZoom>
+      </View>
+      <PageBar onZoom={(factor) => zoom.current.zoom(zoom.current.getState().scale * factor)} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.groupedPage },
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.divider },
 });

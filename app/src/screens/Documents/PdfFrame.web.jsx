@@ -5,7 +5,9 @@ import viewerPage from '../../../generated/pdfViewer.html';
 // A frame reports no failure to load, so the page is fetched first. That also caches it.
 export async function locatePage() {
   const { uri } = Asset.fromModule(viewerPage);
-  await (await fetch(uri)).arrayBuffer();
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`The page gave ${response.status}`);
+  await response.arrayBuffer();
   return uri;
 }
 
