@@ -6,6 +6,7 @@ import { affidavitFormSchema } from '../../../../domain/schemas/affidavit.js';
 import { Button } from '../../components/atoms/Button';
 import { Text } from '../../components/atoms/Text';
 import { TextField } from '../../components/atoms/TextField';
+import { ActionProblem } from '../../components/molecules/ActionProblem';
 import { Panel } from '../../components/molecules/Panel';
 import { Screen } from '../../components/molecules/Screen';
 import { t } from '../../core/i18n.js';
@@ -14,7 +15,7 @@ import { AttemptChoices } from './AttemptChoices';
 /** Asks for what the record lacks. Going back keeps the answers too, and returns to the preview. */
 export function AffidavitForm({ job, user, answers, onSubmit }) {
   const schema = affidavitFormSchema(job, user.id);
-  const { values, errors, setFieldValue, submitForm } = useFormik({
+  const { values, errors, submitCount, setFieldValue, submitForm } = useFormik({
     initialValues: answers,
     validationSchema: schema,
     validateOnMount: true,
@@ -22,10 +23,13 @@ export function AffidavitForm({ job, user, answers, onSubmit }) {
   });
   usePreventRemove(true, submitForm);
 
+  // A fault keeps the form open, and its field may be scrolled out of view.
+  const [fault] = submitCount > 0 ? Object.values(errors) : [];
   return (
     <Screen
       title={t('affidavit.form.title')}
       onBack={submitForm}
+      banner={fault && <ActionProblem text={t(fault)} />}
       grouped
       buttons={<Button label={t('affidavit.showPreview')} onPress={submitForm} />}
     >

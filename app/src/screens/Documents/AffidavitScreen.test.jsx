@@ -99,8 +99,8 @@ test('an attempt can be left out, but not the serving one', async () => {
   await openPreview();
   await press('Edit details');
   await press(/Jan 5/, 'checkbox');
-  await press('Show preview');
-  await screen.findByText(/includes the serving attempt/);
+  await press('Back');
+  await waitFor(() => expect(screen.getAllByText(/includes the serving attempt/)).toHaveLength(2));
 
   await press(/Jan 5/, 'checkbox');
   await press(/Jan 4/, 'checkbox');
