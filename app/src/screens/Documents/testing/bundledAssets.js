@@ -19,7 +19,7 @@ jest.mock('expo-asset', () => {
 
   real.Asset.fromModule = (name) =>
     typeof name === 'string'
-      ? { localUri: null, downloadAsync: () => download(name) }
+      ? { uri: name, localUri: null, downloadAsync: () => download(name) }
       : fromModule(name);
   return real;
 });
