@@ -104,7 +104,9 @@ test('a PDF opens without the functions that iOS 16 lacks', async (t) => {
   });
   await attachmentRow(phone, 'Summons.pdf').click();
   await phone.text('Page 1 of 1').waitFor();
-  const { channels } = await sharp(await pdfPages(phone).locator('canvas').screenshot()).stats();
+  const { channels } = await sharp(
+    await pdfPages(phone).locator('.page canvas').screenshot(),
+  ).stats();
   assert.ok(channels[0].min < 100, 'the words are drawn');
 });
 

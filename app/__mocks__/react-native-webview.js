@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 
 // Plays the pdf.js page's side of the conversation; the browser tests run the real page.
 
-const LONGEST_MESSAGE = 2_000_000;
+const PART_BYTES = 2 ** 19;
 
 /** The bytes of each PDF that a page was asked to open. */
 export const openedPdfs = [];
@@ -19,15 +19,18 @@ function assertLoadable({ source: { uri }, originWhitelist = [], ...props }) {
 
 export function WebView({ ref, ...props }) {
   assertLoadable(props);
-  const parts = useRef([]);
+  const file = useRef(null);
   const answer = (message) => props.onMessage({ nativeEvent: { data: JSON.stringify(message) } });
 
   function postMessage(text) {
-    if (text.length > LONGEST_MESSAGE) throw new Error('The message is too long for a WebView');
-    const { type, base64 } = JSON.parse(text);
-    if (type === 'part') parts.current.push(Buffer.from(base64, 'base64'));
-    if (type !== 'open') return;
-    const bytes = Buffer.concat(parts.current.splice(0));
+    const { type, size, base64 } = JSON.parse(text);
+    if (type === 'zoom') return;
+    if (type === 'open') file.current = { size, bytes: Buffer.alloc(0) };
+    else file.current.bytes = Buffer.concat([file.current.bytes, Buffer.from(base64, 'base64')]);
+
+    const { bytes } = file.current;
+    const end = Math.min(bytes.length + PART_BYTES, file.current.size);
+    if (bytes.length < end) return answer({ type: 'read', id: end, begin: bytes.length, end });
     openedPdfs.push(bytes);
     answer(
       bytes.includes('%PDF-')
@@ -38,7 +41,9 @@ export function WebView({ ref, ...props }) {
 
   useImperativeHandle(ref, () => ({ postMessage }));
   const announce = useEffectEvent(() => answer({ type: 'ready' }));
-  useEffect(() => announce(), []);
+  useEffect(() => {
+    announce();
+  }, []);
 
   return createElement(View, { ...props, testID: 'web-view' });
 }

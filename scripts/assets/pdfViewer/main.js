@@ -2,7 +2,8 @@ import { AnnotationMode, getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/b
 import * as pdfjsWorker from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import 'pdfjs-dist/legacy/web/pdf_viewer.css';
-import { BundledData, fromBase64 } from './bytes.js';
+import { AppFile, receiveBytes } from './appFile.js';
+import { BundledData } from './bytes.js';
 import { listenToApp, tellApp } from './host.js';
 import './page.css';
 import { enableZoom } from './zoom.js';
@@ -41,9 +42,11 @@ eventBus.on('pagesinit', zoom.fit);
 eventBus.on('pagerendered', reportPage, { once: true });
 eventBus.on('pagechanging', reportPage);
 
-async function open(parts) {
+async function open(size) {
   const pdf = await getDocument({
-    data: await new Blob(parts).arrayBuffer(),
+    range: new AppFile(size),
+    disableAutoFetch: true,
+    disableStream: true,
     BinaryDataFactory: BundledData,
     verbosity: VerbosityLevel.ERRORS,
   }).promise;
@@ -52,10 +55,9 @@ async function open(parts) {
   await viewer.firstPagePromise;
 }
 
-const received = [];
 listenToApp({
-  part: ({ base64 }) => received.push(fromBase64(base64)),
-  open: () => open(received.splice(0)).catch(reportFailure),
+  open: ({ size }) => open(size).catch(reportFailure),
+  bytes: receiveBytes,
   zoom: ({ factor }) => zoom.step(factor),
 });
 window.viewerStarted = true;

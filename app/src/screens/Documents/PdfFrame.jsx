@@ -6,7 +6,21 @@ import viewerPage from '../../../generated/pdfViewer.html';
 
 export const locatePage = async () => (await Asset.fromModule(viewerPage).downloadAsync()).localUri;
 
-export const readBase64 = (uri) => new File(uri).base64();
+/** A stored file's `size`, and `read(begin, end)` for its bytes. */
+export async function openFile(uri) {
+  const file = new File(uri);
+  async function read(begin, end) {
+    const handle = file.open();
+    try {
+      handle.offset = begin;
+      return await handle.readBytes(end - begin);
+    } finally {
+      handle.close();
+    }
+  }
+  if (!file.exists) throw new Error('The file is gone');
+  return { size: file.size, read };
+}
 
 /** The pdf.js page. `ref.post(text)` and `onMessage(text)` are all that it can reach. */
 export function PdfFrame({ ref, pageUri, label, onMessage, onCrash }) {

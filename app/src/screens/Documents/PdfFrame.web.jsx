@@ -11,14 +11,10 @@ export async function locatePage() {
   return uri;
 }
 
-export async function readBase64(uri) {
+export async function openFile(uri) {
   const blob = await (await fetch(uri)).blob();
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result.slice(reader.result.indexOf(',') + 1));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
+  const read = async (begin, end) => new Uint8Array(await blob.slice(begin, end).arrayBuffer());
+  return { size: blob.size, read };
 }
 
 export function PdfFrame({ ref, pageUri, label, onMessage }) {

@@ -1,3 +1,4 @@
+import { strFromU8 } from 'fflate';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/molecules/EmptyState';
@@ -6,33 +7,36 @@ import { useLoadedOnline } from '../../hooks/useLoadedOnline.js';
 import { layout } from '../../styles/layout.js';
 import { DocumentProblem } from './DocumentProblem';
 import { PageBar } from './PageBar';
-import { locatePage, PdfFrame, readBase64 } from './PdfFrame';
+import { locatePage, openFile, PdfFrame } from './PdfFrame';
 
-// A WebView runs each message as a script, so a large file goes in parts. A multiple of four.
-const PART_LENGTH = 2 ** 20;
+const toBase64 = (bytes) => btoa(strFromU8(bytes, true));
 
 function PdfPages({ uri, pageUri, label, busyText, onShown, onRestart }) {
   const frame = useRef(null);
+  const file = useRef(null);
   const [ready, setReady] = useState(false);
   const [position, setPosition] = useState(null);
   const [problem, setProblem] = useState(null);
   const post = (message) => frame.current?.post(JSON.stringify(message));
+  const fail = () => setProblem('failed');
 
-  const sendDocument = useEffectEvent(async () => {
-    const base64 = await readBase64(uri);
-    for (let start = 0; start < base64.length; start += PART_LENGTH) {
-      post({ type: 'part', base64: base64.slice(start, start + PART_LENGTH) });
-    }
-    post({ type: 'open' });
+  const open = useEffectEvent(async () => {
+    file.current = await openFile(uri);
+    post({ type: 'open', size: file.current.size });
   });
 
   useEffect(() => {
-    if (ready && uri) sendDocument().catch(() => setProblem('failed'));
+    if (ready && uri) open().catch(fail);
   }, [ready, uri]);
+
+  async function sendBytes({ id, begin, end }) {
+    post({ type: 'bytes', id, base64: toBase64(await file.current.read(begin, end)) });
+  }
 
   function receive(text) {
     const message = JSON.parse(text);
     if (message.type === 'ready') setReady(true);
+    if (message.type === 'read') sendBytes(message).catch(fail);
     if (message.type === 'failed') setProblem(message.reason);
     if (message.type === 'page') {
       setPosition(message);
@@ -49,7 +53,7 @@ function PdfPages({ uri, pageUri, label, busyText, onShown, onRestart }) {
         label={label}
         onMessage={receive}
         // Phones end a WebView's process at will, but a file that ends it on opening would loop.
-        onCrash={() => (position ? onRestart() : setProblem('failed'))}
+        onCrash={() => (position ? onRestart() : fail())}
       />
       <PageBar position={position} onZoom={(factor) => post({ type: 'zoom', factor })} />
       {!position && (
