@@ -14,7 +14,7 @@ async function downloadBy({ page, button }, name) {
 
 async function openAttempt(phone, job) {
   const door = atTheDoor(phone);
-  await door.openJob(job);
+  await phone.openJob(job);
   await door.row('Not served').click();
   await phone.text('Recorded by').waitFor();
   return door;

@@ -14,7 +14,7 @@ async function arrive(t, metresAway) {
 
 test('check 3: Verified attempt', async (t) => {
   const { backend, job, phone, door } = await arrive(t, 40);
-  await door.openJob(job);
+  await phone.openJob(job);
   await phone.button('Record attempt').click();
   await phone.text('Verified · 40 m from address · ±10 m').waitFor();
   await door.takePhotos(2);
@@ -52,7 +52,7 @@ test('check 4: Location denied', async (t) => {
 
 test('check 5: Photo required', async (t) => {
   const { backend, job, phone, door } = await arrive(t, 40);
-  await door.openJob(job);
+  await phone.openJob(job);
   await phone.button('Record attempt').click();
   await door.radio('Not served').click();
   await phone.button('Save').click();
@@ -74,9 +74,9 @@ test('check 6: Offline attempt', async (t) => {
   await phone.setOffline(false);
   await door.row('Synced').waitFor({ timeout: 60_000 });
 
-  const office = atTheDoor(await phoneOf(backend.admin));
+  const office = await phoneOf(backend.admin);
   await office.openJob(job);
-  await office.row('Not served').locator('img').waitFor();
+  await atTheDoor(office).row('Not served').locator('img').waitFor();
 });
 
 test('check 7: Served outcome', async (t) => {

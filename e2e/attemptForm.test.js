@@ -76,7 +76,7 @@ test('a draft survives a reload with its photos, time, fix and notes', async (t)
 
 test('leaving asks first; a kept draft is offered again, and a discarded one is gone', async (t) => {
   const { job, phone, door } = await arrive(t);
-  await door.openJob(job);
+  await phone.openJob(job);
   await phone.button('Record attempt').click();
   await door.takePhotos(1);
   await phone.button('Close').click();

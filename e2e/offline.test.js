@@ -48,7 +48,7 @@ test('with the backend out of reach, a reload keeps the session, jobs and queue'
   );
   await door.record(job);
   await phone.page.reload();
-  await door.openJob(job);
+  await phone.openJob(job);
   await door.row('Waiting to upload').locator('img').waitFor();
 
   await phone.context.unroute('**/api/**');

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { strFromU8, unzipSync } from 'fflate';
+import { removeUser } from '../server/accounts/users.js';
 import { assertAccessible } from './testing/accessibility.js';
+import { atTheDoor } from './testing/atTheDoor.js';
 import { setUpCompany } from './testing/fixtures.js';
 
 test('a session survives a reload, and signing out revokes it', async (t) => {
@@ -32,7 +36,45 @@ test('a user with no company is told to ask their admin', async (t) => {
   await phone.signIn(await backend.addUser({ companyId: null }));
 
   await phone.text('Ask your admin for access').waitFor();
+  await phone.button('Check again').click();
+  await phone.text('You don’t have access yet.').waitFor();
   await assertAccessible(phone.page);
+});
+
+test('signing out counts unsent work, and a removed user can export it', async (t) => {
+  const { backend, phoneOf } = await setUpCompany(t);
+  const job = await backend.addJob();
+  const phone = await phoneOf(backend.server);
+  const { page, button, text } = phone;
+  const door = atTheDoor(phone);
+  await text(job.recipientName).waitFor();
+  await phone.setOffline(true);
+  await door.record(job);
+  await button('Record attempt').click();
+  await door.takePhotos(2);
+  await door.field('Notes').fill('Dog in the yard');
+  await button('Close').click();
+  await button('Keep draft').click();
+  await button('Back').click();
+
+  await phone.openFromDrawer('Sign out');
+  await text(/1 attempt is not sent yet.*1 draft is not saved yet/s).waitFor();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await removeUser(backend.context, backend.server);
+  await phone.setOffline(false);
+  phone.expectFault(/status of 403/);
+  await phone.signIn(backend.server);
+
+  async function exported(kind) {
+    const [download] = await Promise.all([page.waitForEvent('download'), door.row(kind).click()]);
+    const { 'attempt.json': facts, ...photos } = unzipSync(await readFile(await download.path()));
+    return { ...JSON.parse(strFromU8(facts)), files: Object.keys(photos).length };
+  }
+  const attempt = await exported('Not served');
+  assert.deepEqual([attempt.outcome, attempt.files], ['not_served', 1]);
+  const draft = await exported('Draft, not saved');
+  assert.deepEqual([draft.draft, draft.notes, draft.files], [true, 'Dog in the yard', 2]);
+  await assertAccessible(page);
 });
 
 test('only an admin has Offers in the drawer', async (t) => {

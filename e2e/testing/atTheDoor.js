@@ -22,11 +22,6 @@ export function atTheDoor({ page, button, text }) {
     row: (words) => page.getByRole('button').filter({ hasText: words }),
     openForm: (job) => button(`Record attempt for ${job.recipientName}`).click(),
 
-    async openJob(job) {
-      await page.getByRole('button', { name: new RegExp(`^${job.recipientName}, `) }).click();
-      await onJobDetail(job);
-    },
-
     /** Takes the photos numbered `from` to `to`, and waits until the last is stored. */
     async takePhotos(to, from = 1) {
       for (let position = from; position <= to; position += 1) {

@@ -1,8 +1,13 @@
 import { currentAccount } from '../store/runtime.js';
+import { useDraft } from './useDraft.js';
 import { useSaveToDevice } from './useSaveToDevice.js';
 
-/** A function that saves a zip of the photos and facts of an attempt that this phone holds. */
+/** Saves a zip of the photos and facts of an attempt or a draft that this phone holds. */
 export function useExportAttempt() {
   const { save } = useSaveToDevice();
-  return (attemptId) => save(() => currentAccount().queue.exportAttempt(attemptId));
+  const { drafts } = useDraft();
+  return {
+    exportAttempt: (id) => save(() => currentAccount().queue.exportAttempt(id)),
+    exportDraft: (id) => save(() => drafts.export(id)),
+  };
 }

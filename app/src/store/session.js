@@ -10,6 +10,7 @@ let session;
 
 export const useSessionStore = create(() => ({
   phase: 'starting',
+  expired: false,
   user: null,
   company: null,
   mapTilesUrl: null,

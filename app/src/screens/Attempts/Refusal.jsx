@@ -10,7 +10,7 @@ import { layout } from '../../styles/layout.js';
 /** Why the backend did not take an attempt, and the two things that can be done about it. */
 export function Refusal({ attempt }) {
   const { retry } = useAttemptActions();
-  const exportAttempt = useExportAttempt();
+  const { exportAttempt } = useExportAttempt();
   if (attempt.syncState !== 'failed') return null;
 
   return (

@@ -13,9 +13,7 @@ import { AttemptRow } from './AttemptRow';
 import { DraftRow } from './DraftRow';
 import { Refusal } from './Refusal';
 import { SyncLabel } from './SyncLabel';
-import { dotted } from './wording.js';
-
-const nameOf = (job) => dotted([job.recipientName, job.number]);
+import { describeJob, dotted } from './wording.js';
 
 /** Everything that exists only on this phone: drafts, and attempts that the backend lacks. */
 export function UnsentScreen({ navigation }) {
@@ -29,7 +27,7 @@ export function UnsentScreen({ navigation }) {
     <AttemptRow
       key={attempt.id}
       photo={{ jobId: attempt.jobId, attemptId: attempt.id, photoId: attempt.photoIds[0] }}
-      title={nameOf(attempt.job)}
+      title={describeJob(attempt.job)}
       detail={dotted([t(`outcome.${attempt.outcome}`), formatStampTime(attempt.attemptedAt)])}
       onPress={() =>
         navigation.navigate('AttemptDetail', { jobId: attempt.jobId, attemptId: attempt.id })
@@ -64,7 +62,7 @@ export function UnsentScreen({ navigation }) {
       {drafts.length > 0 && (
         <Panel title={t('unsent.drafts')} icon="pencil-outline">
           {drafts.map((draft) => (
-            <DraftRow key={draft.id} draft={draft} title={nameOf(draft.job)} />
+            <DraftRow key={draft.id} draft={draft} title={describeJob(draft.job)} />
           ))}
         </Panel>
       )}

@@ -7,6 +7,8 @@ export const VERIFICATION_ICONS = { verified: 'shield-check', unverified: 'shiel
 
 export const dotted = (parts) => parts.filter(Boolean).join(' · ');
 
+export const describeJob = (job) => dotted([job.recipientName, job.number]);
+
 /** "Verified", or "Unverified" with its reason. */
 export const describeVerdict = ({ gpsVerified, unverifiedReason }) =>
   gpsVerified

@@ -1,28 +1,56 @@
-import { Button } from '../../components/atoms/Button';
+import { earliestPhoto } from '../../../../domain/attempts/draftRules.js';
+import { IconLabel } from '../../components/atoms/IconLabel';
 import { Notice } from '../../components/molecules/Notice';
 import { formatStampTime } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
+import { useDrafts } from '../../hooks/useDrafts.js';
 import { useExportAttempt } from '../../hooks/useExportAttempt.js';
 import { useUnsent } from '../../hooks/useUnsent.js';
+import { AttemptRow } from '../Attempts/AttemptRow';
+import { describeJob, dotted } from '../Attempts/wording.js';
 
-/** Lets a user whose access was removed take their unsent attempts off the phone. */
+function KeptRow({ id, job, photoId, kind, time, onExport }) {
+  return (
+    <AttemptRow
+      photo={{ jobId: job.id, attemptId: id, photoId }}
+      title={describeJob(job)}
+      detail={dotted([kind, formatStampTime(time)])}
+      onPress={() => onExport(id)}
+    >
+      <IconLabel icon="export-variant" label={t('attempt.export')} color="primary" weight="bold" />
+    </AttemptRow>
+  );
+}
+
+/** Lets a user whose access was removed take their unsent attempts and drafts off the phone. */
 export function KeptAttempts() {
   const unsent = useUnsent();
-  const exportAttempt = useExportAttempt();
-  if (unsent.length === 0) return null;
+  const drafts = useDrafts().filter(({ photos }) => photos.length > 0);
+  const { exportAttempt, exportDraft } = useExportAttempt();
+  if (unsent.length + drafts.length === 0) return null;
   return (
     <>
-      <Notice tone="warning" text={t('keptAttempts.notice', { count: unsent.length })} />
-      {unsent.map(({ id, job, attemptedAt }) => (
-        <Button
+      <Notice tone="warning" text={t('keptAttempts.notice')} />
+      {unsent.map(({ id, job, photoIds, outcome, attemptedAt }) => (
+        <KeptRow
           key={id}
-          mode="outlined"
-          icon="export-variant"
-          label={t('keptAttempts.export', {
-            number: job.number,
-            time: formatStampTime(attemptedAt),
-          })}
-          onPress={() => exportAttempt(id)}
+          id={id}
+          job={job}
+          photoId={photoIds[0]}
+          kind={t(`outcome.${outcome}`)}
+          time={attemptedAt}
+          onExport={exportAttempt}
+        />
+      ))}
+      {drafts.map(({ id, job, photos }) => (
+        <KeptRow
+          key={id}
+          id={id}
+          job={job}
+          photoId={photos.find(({ state }) => state === 'ready')?.id}
+          kind={t('attempt.draft')}
+          time={earliestPhoto(photos).capturedAt}
+          onExport={exportDraft}
         />
       ))}
     </>

@@ -1,18 +1,30 @@
+import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
+import { Notice } from '../../components/molecules/Notice';
 import { describeError } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
-import { showErrorToast } from '../../core/toast.js';
+import { useAction } from '../../hooks/useAction.js';
 import { useSession } from '../../hooks/useSession.js';
 import { AuthLayout } from './AuthLayout';
 import { KeptAttempts } from './KeptAttempts';
 
 export function NoAccessScreen() {
-  const { refreshUser, signOut } = useSession();
-  const checkAgain = () => refreshUser().catch((error) => showErrorToast(describeError(error)));
+  const { user, refreshUser, signOut } = useSession();
+  const [checked, setChecked] = useState(false);
+  const { run, busy, error } = useAction(() => refreshUser().finally(() => setChecked(true)));
   return (
-    <AuthLayout heading={t('noAccess.heading')} lead={t('noAccess.lead')}>
+    <AuthLayout
+      heading={t('noAccess.heading')}
+      lead={t('noAccess.signedInAs', { email: user.email })}
+    >
       <KeptAttempts />
-      <Button label={t('noAccess.checkAgain')} onPress={checkAgain} />
+      {checked && !busy && (
+        <Notice
+          tone={error ? 'error' : 'info'}
+          text={error ? describeError(error) : t('noAccess.stillNone')}
+        />
+      )}
+      <Button label={t('noAccess.checkAgain')} busy={busy} onPress={run} />
       <Button mode="outlined" label={t('signOut.button')} onPress={() => signOut()} />
     </AuthLayout>
   );

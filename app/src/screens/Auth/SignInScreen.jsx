@@ -1,13 +1,16 @@
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { t } from '../../core/i18n.js';
+import { useSession } from '../../hooks/useSession.js';
 import { useSignIn } from '../../hooks/useSignIn.js';
 import { AuthLayout } from './AuthLayout';
 
 export function SignInScreen() {
   const { ready, busy, problem, signIn } = useSignIn();
+  const { expired } = useSession();
   return (
     <AuthLayout heading={t('appName')} lead={t('signIn.lead')}>
+      {expired && <Notice text={t('signIn.ended')} />}
       {problem && <Notice tone="error" text={problem} />}
       <Button label={t('signIn.button')} busy={busy} disabled={!ready} onPress={signIn} />
     </AuthLayout>

@@ -1,19 +1,24 @@
 import { ConfirmDialog } from '../../components/molecules/ConfirmDialog';
 import { t } from '../../core/i18n.js';
+import { useDrafts } from '../../hooks/useDrafts.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 
 export function SignOutDialog({ onDismiss }) {
   const { signOut } = useSession();
   const { unsentCount } = useSyncStatus();
-  const unsent = unsentCount > 0 && t('signOut.unsent', { count: unsentCount });
+  const draftCount = useDrafts().length;
+  const warnings = [
+    unsentCount > 0 && t('signOut.unsent', { count: unsentCount }),
+    draftCount > 0 && t('signOut.drafts', { count: draftCount }),
+  ].filter(Boolean);
   return (
     <ConfirmDialog
       title={t('signOut.title')}
-      message={[unsent, t('signOut.clears')].filter(Boolean).join(' ')}
+      message={[...warnings, t('signOut.clears')].join('\n\n')}
       onDismiss={onDismiss}
       actions={[
-        { label: t('signOut.button'), danger: unsentCount > 0, onPress: () => signOut() },
+        { label: t('signOut.button'), danger: warnings.length > 0, onPress: () => signOut() },
         { label: t('action.cancel'), onPress: onDismiss },
       ]}
     />

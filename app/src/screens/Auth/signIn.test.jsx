@@ -6,11 +6,6 @@ import { launchApp, press } from '../../../testing/renderApp';
 import { platform } from '../../services/device/platform.js';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-// A development or store build, which answers to the app's own scheme.
-jest.mock('expo-constants', () => {
-  const fake = jest.requireActual('../../../__mocks__/expo-constants.js');
-  return { ...fake, __esModule: true, default: { ...fake.default, executionEnvironment: 'bare' } };
-});
 
 const pageAnswers = (code, { state } = {}) =>
   openAuthSessionAsync.mockImplementationOnce(async (url, redirect) => ({

@@ -21,6 +21,7 @@ test('a 401 returns to Sign-in', async () => {
   standIn.fail(401);
   await press('Sync now');
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen();
 });
 
 test('the photo quality survives a restart', async () => {

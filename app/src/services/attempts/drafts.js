@@ -104,7 +104,7 @@ export function createDrafts({ kept, queue, feed, compress, newId, onChange }) {
       }
     },
 
-    // In a browser another tab may have saved this draft, and its photos then belong to the queue.
+    // Here and in `discard`: another browser tab may have saved the draft, and its photos with it.
     async removePhoto(id, photoId) {
       if (!(await queue.has(id)) && isEditable(id)) await photos.remove(id, photoId);
     },
@@ -129,6 +129,12 @@ export function createDrafts({ kept, queue, feed, compress, newId, onChange }) {
       photos.release(id);
       await files.removeOriginals(id);
       if (!(await queue.has(id))) await files.removePhotos(id);
+    },
+
+    /** A zip of a draft that has photos, for a user who can no longer save it. */
+    async export(id) {
+      await photos.storeAll(id);
+      return queue.exportDraft(book.get(id));
     },
 
     stop: photos.releaseAll,

@@ -5,7 +5,6 @@ import { createJobList } from './jobs/jobList.js';
 import { createPuller } from './jobs/puller.js';
 import { createOwnAttempts } from './ownAttempts.js';
 import { createQueue } from './queue/queue.js';
-import { sparingQueued } from './queue/sparingQueued.js';
 import { createSyncLoop } from './syncLoop.js';
 
 /**
@@ -75,7 +74,7 @@ export function openAccount({ platform, token, user, report, onDenied, onFullPul
   const account = {
     user,
     api,
-    kept: sparingQueued(kept, queue),
+    kept,
     cache,
     queue,
     findJob: jobList.find,

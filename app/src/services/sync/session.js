@@ -45,12 +45,12 @@ export function createSession(platform, report) {
     if (profile.company) account.start();
   }
 
-  async function leave() {
+  async function leave({ expired }) {
     const left = current;
     current = null;
     left.account.close();
     report.account(null);
-    report.session(SIGNED_OUT);
+    report.session({ ...SIGNED_OUT, expired });
     await saved.clear(left);
   }
 
@@ -70,7 +70,9 @@ export function createSession(platform, report) {
   }
 
   const deny = (error) =>
-    error.status === 401 ? leave() : changeProfile(withoutCompany(current.profile.user));
+    error.status === 401
+      ? leave({ expired: true })
+      : changeProfile(withoutCompany(current.profile.user));
 
   async function refreshUser() {
     if (!current) return;
@@ -80,7 +82,7 @@ export function createSession(platform, report) {
       if (current?.token === token) await changeProfile(profile);
     } catch (error) {
       if (error.status !== 401) throw error;
-      if (current?.token === token) await leave();
+      if (current?.token === token) await leave({ expired: true });
     }
   }
 
@@ -122,7 +124,7 @@ export function createSession(platform, report) {
       createApi({ ...platform, token: current.token })
         .signOut()
         .catch(ignoreFailure);
-      await leave();
+      await leave({ expired: false });
     },
   };
 }

@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import { noteFormSchema } from '../../../../../domain/schemas/attempt.js';
 import { Button } from '../../../components/atoms/Button';
-import { ConfirmDialog } from '../../../components/molecules/ConfirmDialog';
+import { DiscardDialog } from '../../../components/molecules/DiscardDialog';
 import { Notice } from '../../../components/molecules/Notice';
 import { t } from '../../../core/i18n.js';
 import { useAttemptActions } from '../../../hooks/useAttemptActions.js';
@@ -40,16 +40,7 @@ export function NotesEditor({ attempt, onDone }) {
         <Button mode="text" label={t('action.cancel')} onPress={onDone} />
         <Button label={t('attempt.saveNotes')} busy={form.isSubmitting} onPress={form.submitForm} />
       </View>
-      {guard.asking && (
-        <ConfirmDialog
-          title={t('attempt.leaveNotes.title')}
-          onDismiss={guard.stay}
-          actions={[
-            { label: t('attempt.leaveNotes.stay'), onPress: guard.stay },
-            { label: t('attempt.leaveNotes.discard'), danger: true, onPress: guard.leave },
-          ]}
-        />
-      )}
+      <DiscardDialog guard={guard} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { earliestPhoto } from '../../../../../domain/attempts/draftRules.js';
 import { mayEditNotes } from '../../../../../domain/attempts/noteWindow.js';
 import { verifyAttempt } from '../../../../../domain/attempts/verification.js';
 import { localStamp } from '../../../../../domain/dates.js';
@@ -19,7 +20,6 @@ export class NotesLockedError extends Error {
 
 export const attemptFolder = (attemptId) => `attempts/${attemptId}`;
 export const photoName = (attemptId, photoId) => `${attemptFolder(attemptId)}/${photoId}.jpg`;
-export const attemptIdOf = (name) => /^attempts\/([^/]+)/.exec(name)?.[1];
 
 const labelOf = ({ id, number, recipientName }) => ({ id, number, recipientName });
 const timeOf = (stamp) => (stamp ? Date.parse(stamp) : 0);
@@ -33,7 +33,7 @@ function withFix({ id, capturedAt }, fix) {
 
 // The attempt takes the time and fix of its earliest photo.
 function factsOf(fields, photos, shown) {
-  const first = photos.reduce((a, b) => (timeOf(b.capturedAt) < timeOf(a.capturedAt) ? b : a));
+  const first = earliestPhoto(photos);
   const body = attemptSchema.validateSync(
     {
       ...fields,
@@ -64,6 +64,20 @@ export function attemptItem({ id, job, form, photos, locationIssue, sealed = tru
   const located = photos.map((photo) => withFix(photo, photo.fix));
   const facts = factsOf(fields, located, shown);
   return { kind: 'attempt', id, job: labelOf(job), savedAt: now, sealed, ...facts, ...UNSENT };
+}
+
+/** A draft with photos, in the shape of an attempt. Its form may be incomplete. */
+export function draftAsAttempt({ id, job, values, photos }, user) {
+  return {
+    ...values,
+    id,
+    draft: true,
+    job: labelOf(job),
+    serverName: user.displayName,
+    address: job.addresses.find((address) => address.id === values.addressId) ?? null,
+    attemptedAt: earliestPhoto(photos).capturedAt,
+    photos: photos.map((photo) => withFix(photo, photo.fix)),
+  };
 }
 
 export function sealedItem(item, { fixes = {}, locationIssue = item.body.locationIssue }) {

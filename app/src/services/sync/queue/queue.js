@@ -2,7 +2,14 @@ import { DAY_MS, MINUTE_MS } from '../../../../../domain/dates.js';
 import { ignoreFailure } from '../../storage/accountStorage.js';
 import { createDispatcher } from './dispatcher.js';
 import { exportAttempt } from './exportAttempt.js';
-import { attemptItem, attemptOf, notesItem, resentItem, sealedItem } from './items.js';
+import {
+  attemptItem,
+  attemptOf,
+  draftAsAttempt,
+  notesItem,
+  resentItem,
+  sealedItem,
+} from './items.js';
 import { createItemStore } from './itemStore.js';
 import { createItemSender } from './sendItem.js';
 
@@ -111,6 +118,7 @@ export function createQueue({ platform, api, kept, currentUser, findJob, onChang
     stop: dispatcher.stop,
     has: store.has,
     exportAttempt: (id) => exportAttempt(find(id), { kept, sha256 }),
+    exportDraft: (draft) => exportAttempt(draftAsAttempt(draft, currentUser()), { kept, sha256 }),
     forgetExpired: () => forgetSynced(SYNCED_KEPT_MS).catch(ignoreFailure),
     forgetAllSynced: () => forgetSynced(-Infinity),
     async sendNow() {
