@@ -6,6 +6,7 @@ const PULL_EVERY_MS = MINUTE_MS;
 export function createSyncLoop({ platform, pull, sendNow, report }) {
   let running = false;
   let failing = false;
+  let connected = true;
   let latest = Promise.resolve();
   let waiting = null;
   let cancelTimer;
@@ -16,16 +17,25 @@ export function createSyncLoop({ platform, pull, sendNow, report }) {
     cancelTimer?.();
     if (!running) return { error: null };
     report({ syncing: true });
+    const wasConnected = connected;
+    // A reply outranks the system's word, unless the signal has gone since the pull began.
+    const isStillOnline = () => connected || !wasConnected;
     try {
       const { lastSyncAt, storageError } = await pull();
-      report({ syncing: false, online: true, firstSync: false, lastSyncAt, error: storageError });
+      report({
+        syncing: false,
+        online: isStillOnline(),
+        firstSync: false,
+        lastSyncAt,
+        error: storageError,
+      });
       // The signal can come back with no word from the system, as behind a captive portal.
       if (failing) sendNow();
       failing = false;
       return { error: null };
     } catch (error) {
       failing = true;
-      report({ syncing: false, online: error.status !== 0, error });
+      report({ syncing: false, online: error.status !== 0 && isStillOnline(), error });
       return { error };
     } finally {
       if (running) cancelTimer = platform.clock.after(PULL_EVERY_MS, pullSoon);
@@ -45,14 +55,11 @@ export function createSyncLoop({ platform, pull, sendNow, report }) {
   }
 
   // The system's word prompts a try, and never forbids one.
-  function watchConnection() {
-    let wasConnected = true;
-    return platform.watchConnection((connected) => {
-      if (connected === wasConnected) return;
-      wasConnected = connected;
-      report({ online: connected });
-      if (connected) syncNow();
-    });
+  function onConnection(isConnected) {
+    if (isConnected === connected) return;
+    connected = isConnected;
+    report({ online: connected });
+    if (connected) syncNow();
   }
 
   return {
@@ -60,7 +67,7 @@ export function createSyncLoop({ platform, pull, sendNow, report }) {
     pullSoon,
     start() {
       running = true;
-      stopWatching = [watchConnection(), platform.watchForeground(syncNow)];
+      stopWatching = [platform.watchConnection(onConnection), platform.watchForeground(syncNow)];
       syncNow();
     },
     stop() {

@@ -51,6 +51,18 @@ test('jobs that did not change keep their identity and their place', async () =>
   assert.deepEqual(changed, [await backend.getJob(job)]);
 });
 
+test('a signal lost at any step of a pull shows as offline', async () => {
+  const { phone, steps, setOnline } = await setUp();
+  for (let count = 0, more = true; more; count++) {
+    phone.state.account.syncNow();
+    more = await steps(count);
+    await setOnline(false);
+    assert.equal(phone.state.online, false, `step ${count}`);
+    await setOnline(true);
+    assert.equal(phone.state.online, true);
+  }
+});
+
 test('a job removed while the app was closed goes, with its documents', async () => {
   const world = await setUp();
   const { backend, phone, job, restart, finish } = world;
