@@ -8,27 +8,28 @@ import { layout } from '../../styles/layout.js';
 
 export function AuthLayout({ heading, lead, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const clearance = { paddingTop: top + space.xl, paddingBottom: bottom + space.xl };
   return (
-    <ScrollView style={styles.page} contentContainerStyle={[styles.content, clearance]}>
+    <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
       <StatusBar style="dark" />
-      <View style={[layout.centered, styles.welcome]}>
-        <Logo size={104} />
-        <Text role="heading" variant="headline" color="primary" style={styles.words}>
-          {heading}
-        </Text>
-        <Text color="secondary" style={styles.words}>
-          {lead}
-        </Text>
-      </View>
-      {children}
-    </ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={[layout.centered, styles.welcome]}>
+          <Logo size={104} />
+          <Text role="heading" variant="headline" color="primary" style={styles.words}>
+            {heading}
+          </Text>
+          <Text color="secondary" style={styles.words}>
+            {lead}
+          </Text>
+        </View>
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { backgroundColor: colors.page },
-  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.xl },
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: space.md, padding: space.xl },
   welcome: { flexGrow: 1, gap: space.md },
   words: { maxWidth: 320, textAlign: 'center' },
 });
