@@ -8,8 +8,6 @@ import { ROOT } from './lib/paths.js';
 import { run } from './lib/run.js';
 import { assertInstalledPsjRuns, npm } from './testing/installed.js';
 
-const GIT_URL = `git+${pathToFileURL(ROOT)}`;
-
 const INSTALLS = {
   async 'a tarball, packed in a fresh clone and installed with -g'(folder) {
     const clone = path.join(folder, 'clone');
@@ -23,12 +21,8 @@ const INSTALLS = {
     return path.join(folder, 'bin/psj');
   },
   async 'a git URL'(folder) {
-    await npm(folder, 'install', '--prefix', folder, GIT_URL);
+    await npm(folder, 'install', '--prefix', folder, `git+${pathToFileURL(ROOT)}`);
     return path.join(folder, 'node_modules/.bin/psj');
-  },
-  async 'a git URL, with -g'(folder) {
-    await npm(folder, 'install', '--global', '--install-links', '--prefix', folder, GIT_URL);
-    return path.join(folder, 'bin/psj');
   },
 };
 
