@@ -39,15 +39,15 @@ function* addressFaults(address, nameOf) {
   }
 }
 
-function* jobFaults({ fields, addresses }, nameOf) {
+function* jobFaults({ fields, addresses, pastLimit = 0 }, nameOf) {
   for (const field of REQUIRED_OF_A_JOB) {
     if (fields[field] === undefined) yield `${nameOf(field)} is empty.`;
   }
   if (fields.clientName === undefined && CONTACT_FIELDS.some((field) => fields[field])) {
     yield `${nameOf('clientName')} is empty, but the row has a client's contact.`;
   }
-  if (addresses.length > LIMITS.addressesPerJob) {
-    yield `job ${quote(fields.number)} has ${addresses.length} addresses; the limit is ${LIMITS.addressesPerJob}.`;
+  if (pastLimit > 0) {
+    yield `job ${quote(fields.number)} has ${addresses.length + pastLimit} addresses; the limit is ${LIMITS.addressesPerJob}.`;
   }
 }
 
@@ -63,18 +63,18 @@ function* mergeInto(draft, { job, address }, nameOf) {
     }
   }
   const isSame = (other) => Object.keys(address).every((part) => other[part] === address[part]);
-  const isOverLimit = draft.addresses.length > LIMITS.addressesPerJob;
-  if (isOverLimit || !draft.addresses.some(isSame)) draft.addresses.push(address);
+  if (draft.addresses.some(isSame)) return;
+  if (draft.addresses.length < LIMITS.addressesPerJob) draft.addresses.push(address);
+  else draft.pastLimit = (draft.pastLimit ?? 0) + 1;
 }
 
 /**
- * Turns rows into drafts, `{ row, fields, addresses }`, one for each job number, and lists every
- * problem as `{ row, text }`.
+ * Fills a draft store with `{ row, fields, addresses }` for each job number, and gives every problem
+ * as `{ row, text }`.
  */
-export async function gatherJobs({ rows, headings }, show) {
+export async function gatherJobs({ rows, headings }, drafts, show) {
   const read = rowReader(headings);
   const nameOf = (field) => headings[field] ?? JOB_COLUMNS[field][0];
-  const drafts = new Map();
   const problems = [];
   const report = (row, texts) => problems.push(...[...texts].map((text) => ({ row, text })));
 
@@ -96,13 +96,15 @@ export async function gatherJobs({ rows, headings }, show) {
     if (!fields.number) return;
     const draft = drafts.get(fields.number);
     if (draft) report(row, mergeInto(draft, parts, nameOf));
-    else drafts.set(fields.number, { row, fields: parts.job, addresses: [parts.address] });
+    drafts.put(draft ?? { row, fields: parts.job, addresses: [parts.address] });
   }
 
   for await (const row of rows) {
     show(() => `Checking row ${figure(row.row)}`);
     take(row);
   }
-  for (const draft of drafts.values()) report(draft.row, jobFaults(draft, nameOf));
-  return { drafts: [...drafts.values()], problems };
+  for (const batch of drafts.batches()) {
+    for (const draft of batch) report(draft.row, jobFaults(draft, nameOf));
+  }
+  return problems;
 }

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { listUsers } from '../accounts/users.js';
 import { CommandError } from '../cli/CommandError.js';
 import { count, figure } from '../cli/progress.js';
-import { groupRows, inBatches } from '../db/rows.js';
+import { groupRows } from '../db/rows.js';
 import { failedAddresses } from '../geocoding/retryFailed.js';
 import { changeJobs } from '../jobs/changes.js';
 import { createJobs } from '../jobs/create.js';
 import { updateJobs } from '../jobs/update.js';
+import { openDraftStore } from './draftStore.js';
 import { gatherJobs } from './gatherJobs.js';
 import { openJobsFile } from './openJobsFile.js';
 import { planImport } from './planImport.js';
@@ -58,11 +59,12 @@ async function apply(change, { additions, patches, lastImports }) {
   return changedIds.length;
 }
 
-async function storeDrafts(change, { drafts, problems, headings, ignored }, show) {
+async function storeDrafts(change, { drafts, newIds, problems, headings, ignored }, show) {
   const staff = await staffByName(change);
+  const total = drafts.size();
   const totals = { jobs: 0, added: 0, updated: 0, kept: 0 };
-  for (const batch of inBatches(drafts)) {
-    const plan = await planImport(change, batch, { headings, staff });
+  for (const batch of drafts.batches()) {
+    const plan = await planImport(change, batch, { headings, staff, newIds });
     problems.push(...plan.problems);
     // After a problem, the rest is only planned, to find the other problems.
     if (problems.length > 0) continue;
@@ -70,7 +72,7 @@ async function storeDrafts(change, { drafts, problems, headings, ignored }, show
     totals.added += plan.additions.length;
     totals.kept += plan.kept;
     totals.jobs += batch.length;
-    show(() => `Saving: ${figure(totals.jobs)} of ${count(drafts.length, 'job')}`);
+    show(() => `Saving: ${figure(totals.jobs)} of ${count(total, 'job')}`);
   }
   if (problems.length > 0) throw refusal(problems, ignored);
 
@@ -81,10 +83,10 @@ async function storeDrafts(change, { drafts, problems, headings, ignored }, show
 }
 
 // Ids in order fill the indexes from one end, which shortens the time that the write lock is held.
-function reserveIds(drafts) {
-  const ids = drafts.map(() => randomUUID()).sort();
-  drafts.forEach((draft, index) => (draft.newId = ids[index]));
-}
+const idsInOrder = (length) =>
+  Array.from({ length }, () => randomUUID())
+    .sort()
+    .values();
 
 /**
  * Adds or updates every job of a file, or none. The file is read and checked before the write lock
@@ -92,9 +94,10 @@ function reserveIds(drafts) {
  */
 export async function importJobs(context, companyId, path, { dryRun, show = () => {} } = {}) {
   const table = await openJobsFile(path, show);
-  const file = { ...table, ...(await gatherJobs(table, show)) };
-  reserveIds(file.drafts);
+  const drafts = openDraftStore();
   try {
+    const problems = await gatherJobs(table, drafts, show);
+    const file = { ...table, drafts, problems, newIds: idsInOrder(drafts.size()) };
     return await changeJobs(context, companyId, async (change) => {
       const result = await storeDrafts(change, file, show);
       if (dryRun) throw new Rehearsal(result);
@@ -103,5 +106,7 @@ export async function importJobs(context, companyId, path, { dryRun, show = () =
   } catch (error) {
     if (error instanceof Rehearsal) return error.result;
     throw error;
+  } finally {
+    drafts.close();
   }
 }

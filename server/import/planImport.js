@@ -50,10 +50,10 @@ function clientOf({ clientName, contactName, contactEmail, contactPhone }, headi
   return { name: clientName, contacts };
 }
 
-function jobOf({ fields, addresses, newId }, headings, stored) {
+function jobOf({ fields, addresses }, { headings, newIds }, stored) {
   const { number, recipientName, serviceType, dueDate } = fields;
   const job = {
-    id: stored?.id ?? newId,
+    id: stored?.id ?? newIds.next().value,
     number,
     recipientName,
     serviceType,
@@ -74,7 +74,7 @@ const whyNobody = (named) =>
     : 'is not a user; add them with "psj user add", or leave the cell empty';
 
 /** Works out what some drafts, 500 at most, would do to the company's jobs. Writes nothing. */
-export async function planImport(change, drafts, { headings, staff }) {
+export async function planImport(change, drafts, { headings, staff, newIds }) {
   const stored = await storedJobs(
     change,
     drafts.map(({ fields }) => fields.number),
@@ -82,7 +82,7 @@ export async function planImport(change, drafts, { headings, staff }) {
   const plan = { additions: [], patches: [], lastImports: [], problems: [], kept: 0 };
   for (const draft of drafts) {
     const earlier = stored.get(draft.fields.number);
-    const job = jobOf(draft, headings, earlier);
+    const job = jobOf(draft, { headings, newIds }, earlier);
     const { status, assignee: assigneeCell = '' } = draft.fields;
     const assignee = headings.assignee
       ? (assigneeCell ?? '').toLowerCase()
