@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../core/theme.js';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
   stack: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
