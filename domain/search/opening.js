@@ -1,7 +1,13 @@
-const FORMAT = 1;
-const SCREENFUL = 12;
+import { dueSection } from '../jobs/due.js';
+import { countSections } from '../jobs/sections.js';
+import { isOpen } from '../jobs/status.js';
 
-const sameFilters = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const FORMAT = 2;
+const SCREENFUL = 12;
+const CLOSED = 'closed';
+
+// The order of the jobs is the same on any day. Only a due preset makes the day choose the jobs.
+const queryOf = (filters, today) => JSON.stringify([filters, filters.duePreset && today]);
 
 // Only what a card shows, so that the snapshot stays small whatever else the jobs hold.
 const forCard = ({ attempts, attachments, client, description, instructions, ...job }) => ({
@@ -10,15 +16,24 @@ const forCard = ({ attempts, attachments, client, description, instructions, ...
 });
 
 /** The first screenful of an unsearched result, with its counts, to show at the next start. */
-export const toOpening = (result, filters, today) => ({
+export const toOpening = ({ jobs, sections, ...result }, filters, today) => ({
   format: FORMAT,
-  filters,
-  today,
-  result: { ...result, jobs: result.jobs.slice(0, SCREENFUL).map(forCard) },
+  query: queryOf(filters, today),
+  result: { ...result, jobs: jobs.slice(0, SCREENFUL).map(forCard) },
+  dueDays: countSections(jobs, (job) => (isOpen(job.status) ? job.dueDate : CLOSED)),
 });
 
-/** The result in a snapshot, or null when it was made for other filters or on another day. */
+function sectionsOn(today, dueDays) {
+  const counts = new Map();
+  for (const { name: dueDate, count } of dueDays) {
+    const name = dueDate === CLOSED ? CLOSED : dueSection({ status: 'pending', dueDate }, today);
+    counts.set(name, (counts.get(name) ?? 0) + count);
+  }
+  return [...counts].map(([name, count]) => ({ name, count }));
+}
+
+/** The result in a snapshot as it stands today, or null when it was made for other filters. */
 export const openingResult = (opening, filters, today) =>
-  opening?.format === FORMAT && opening.today === today && sameFilters(opening.filters, filters)
-    ? opening.result
+  opening?.format === FORMAT && opening.query === queryOf(filters, today)
+    ? { ...opening.result, sections: sectionsOn(today, opening.dueDays) }
     : null;

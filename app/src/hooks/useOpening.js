@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { openingResult, toOpening } from '../../../domain/search/opening.js';
 import { keepOpening, useFiltersStore } from '../store/filters.js';
 
@@ -10,6 +10,7 @@ const SETTLE_MS = 500;
  */
 export function useOpening(result, { text, filters, today, nearestTo }) {
   const opening = useFiltersStore((state) => state.opening);
+  const kept = useMemo(() => openingResult(opening, filters, today), [opening, filters, today]);
   const isOpeningQuery = text === '' && !nearestTo;
 
   useEffect(() => {
@@ -18,5 +19,5 @@ export function useOpening(result, { text, filters, today, nearestTo }) {
     return () => clearTimeout(timer);
   }, [result, isOpeningQuery, filters, today]);
 
-  return result ?? (isOpeningQuery ? openingResult(opening, filters, today) : null);
+  return result ?? (isOpeningQuery ? kept : null);
 }
