@@ -1,10 +1,12 @@
 import { isOpen } from '../jobs/status.js';
 import { rememberLast } from '../rememberLast.js';
-import { foldedWords } from '../search/fold.js';
-import { asWordStarts, foldName, hasWords } from '../search/words.js';
+import { fold, foldAll, foldedWords } from '../search/fold.js';
+import { asWordStarts, foldName, hasWords, hasWordsOnOneLine } from '../search/words.js';
 import { activeFilters, dueRange, MOST_ATTEMPTS, UNASSIGNED } from './filters.js';
 
-const compact = (text) => foldName(text).split(' ').join('');
+const withoutSpaces = (folded) => folded.replace(/\s/g, '');
+
+const compact = (text) => withoutSpaces(fold(text));
 
 function postalCodeTest(postalCode) {
   const prefix = compact(postalCode);
@@ -32,21 +34,23 @@ export function addressMatches(address, { postalCode, street }) {
   return (!postalCode || hasPostalCode(address)) && (!street || isStreet(address.line1));
 }
 
-const JOB_TESTS = {
+// Each gives a test of a catalog entry and its place among `entries`.
+const TESTS = {
   postalCode({ postalCode }) {
     const hasPostalCode = postalCodeTest(postalCode);
-    return (job) => job.addresses.some(hasPostalCode);
+    return ({ job }) => job.addresses.some(hasPostalCode);
   },
   street({ street }) {
-    const isStreet = nameTest(street);
-    return (job) => job.addresses.some((address) => isStreet(address.line1));
+    const starts = asWordStarts(foldedWords(street));
+    return ({ streets }) => hasWordsOnOneLine(streets, starts);
   },
-  client({ client }) {
-    const isClient = nameTest(client);
-    return (job) => isClient(job.client?.name ?? '');
+  client({ client }, today, entries) {
+    const names = [...new Set(entries.map((entry) => entry.client))];
+    const wanted = new Set(names.filter(nameTest(client)));
+    return (entry) => wanted.has(entry.client);
   },
   serviceType({ serviceType }) {
-    return (job) => job.serviceType === serviceType;
+    return ({ job }) => job.serviceType === serviceType;
   },
   due(filters, today) {
     const { dueFrom, dueTo } = dueRange(filters, today);
@@ -57,20 +61,21 @@ const JOB_TESTS = {
   },
   attempts({ minAttempts, maxAttempts }) {
     const most = maxAttempts === MOST_ATTEMPTS ? Infinity : maxAttempts;
-    return (job) => job.attemptCount >= minAttempts && job.attemptCount <= most;
+    return ({ job: { attemptCount } }) => attemptCount >= minAttempts && attemptCount <= most;
   },
-  number({ number }) {
+  number({ number }, today, entries) {
     const wanted = compact(number);
-    return (job) => compact(job.number).includes(wanted);
+    const numbers = foldAll(entries.map((entry) => entry.number));
+    return (_, at) => withoutSpaces(numbers[at]).includes(wanted);
   },
   assignee({ assigneeId }) {
-    return (job) => (job.assigneeId ?? UNASSIGNED) === assigneeId;
+    return ({ job }) => (job.assigneeId ?? UNASSIGNED) === assigneeId;
   },
 };
 
-/** The `{ job }` items that pass every filter but the statuses, which are counted first. */
-export const applyFilters = (items, filters, today) =>
-  activeFilters(filters).reduce((passed, name) => {
-    const test = JOB_TESTS[name](filters, today);
-    return passed.filter(({ job }) => test(job));
-  }, items);
+/** The catalog's entries that pass every filter but the statuses, which are counted first. */
+export const applyFilters = (entries, filters, today) =>
+  activeFilters(filters).reduce(
+    (passed, name) => passed.filter(TESTS[name](filters, today, passed)),
+    entries,
+  );

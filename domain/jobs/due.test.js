@@ -23,11 +23,9 @@ for (const [zone, moment] of MOMENTS) {
     process.env.TZ = zone;
     const today = localDay(Date.parse(moment));
     const days = (filters) =>
-      applyFilters(
-        JOBS.map((job) => ({ job })),
-        { ...NO_FILTERS, ...filters },
-        today,
-      ).map(({ job }) => Number(job.dueDate.slice(-2)));
+      applyFilters(JOBS, { ...NO_FILTERS, ...filters }, today).map(({ dueDate }) =>
+        Number(dueDate.slice(-2)),
+      );
 
     assert.deepEqual(
       JOBS.map((job) => dueSection(job, today)),

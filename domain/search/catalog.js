@@ -7,31 +7,33 @@ import { asNameLine } from './words.js';
 // Past this many changed jobs, sorting everything again beats moving them one by one.
 const MOST_TO_PATCH = 200;
 
+const STATUS_INDEXES = Object.fromEntries(JOB_STATUSES.map((status, index) => [status, index]));
+
+const streetLines = (addresses) => addresses.map(({ line1 }) => asNameLine(line1)).join('\n');
+
 // Jobs are large and scattered in memory, so each is visited once, for all that is needed of it.
 function toEntries(jobs) {
-  const titles = new Array(jobs.length);
-  const streets = new Array(jobs.length);
-  const descriptions = new Array(jobs.length);
-  const entries = jobs.map((job, at) => {
+  const { length } = jobs;
+  // Hermes overwrites an element much faster than it appends one.
+  const [entries, titles, streets, descriptions] = [0, 1, 2, 3].map(() => jobs.slice());
+  for (let at = 0; at < length; at += 1) {
+    const job = jobs[at];
     const { addresses, status, dueDate, number } = job;
-    titles[at] = job.recipientName + '\n' + number + '\n';
+    titles[at] = job.recipientName + '\n' + number;
     descriptions[at] = job.description;
-    let lines = '';
-    for (let nth = 0; nth < addresses.length; nth += 1) {
-      lines += asNameLine(addresses[nth].line1) + '\n';
-    }
-    streets[at] = lines;
-    const statusIndex = JOB_STATUSES.indexOf(status);
+    streets[at] = addresses.length === 1 ? asNameLine(addresses[0].line1) : streetLines(addresses);
+    const statusIndex = STATUS_INDEXES[status];
     const client = job.client?.name ?? '';
-    return { job, status, statusIndex, dueDate, number, client, text: '', streets: '' };
-  });
+    entries[at] = { job, status, statusIndex, dueDate, number, client, text: '', streets: '' };
+  }
 
   const foldedTitles = foldAll(titles);
   const foldedDescriptions = foldRepetitive(descriptions);
   const foldedStreets = foldAll(streets);
-  for (let at = 0; at < entries.length; at += 1) {
-    entries[at].text = foldedTitles[at] + foldedDescriptions[at];
-    entries[at].streets = foldedStreets[at];
+  for (let at = 0; at < length; at += 1) {
+    const entry = entries[at];
+    entry.text = foldedTitles[at] + '\n' + foldedDescriptions[at];
+    entry.streets = foldedStreets[at];
   }
   return entries;
 }

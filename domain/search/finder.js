@@ -47,8 +47,8 @@ function prepare(entries, filters, today) {
   const passed = applyFilters(entries, filters, today);
   const listed = passed.filter((entry) => chosen[entry.statusIndex]);
   return {
-    chosen,
     listed,
+    count: rememberLast((matches) => tally(matches, chosen)),
     search: createNarrower(passed, withWord),
     suggest: createSuggester(listed),
   };
@@ -63,14 +63,14 @@ export function createFinder() {
   const prepared = rememberLast(prepare);
 
   return (entries, { text, filters, today, nearestTo = null }) => {
-    const { chosen, listed, search, suggest } = prepared(
+    const { listed, count, search, suggest } = prepared(
       ordered(entries, nearestTo),
       filters,
       today,
     );
     const words = foldedWords(text);
     const matches = search(words);
-    const { jobs, statusCounts } = tally(matches, chosen);
+    const { jobs, statusCounts } = count(matches);
     const close = matches.length === 0 ? closeMatches(listed, words, MOST_CLOSE_MATCHES) : [];
     return {
       words,

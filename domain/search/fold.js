@@ -24,7 +24,7 @@ const PLAIN_LETTERS = {
 const IGNORED =
   /[^ -\uffff]|[!-/:-@[-`{-¿×÷\u02b0-\u036f\u2000-\u206f\u2212\u3001-\u3003]|[\ufe00-\ufe0f]/g;
 
-const AROUND_UNUSUAL = /([^a-z0-9 \n])/;
+const AROUND_PLAIN = /([a-z0-9 \n]+)/;
 const COMMON_PUNCTUATION = ['-', ',', '.'];
 const BETWEEN_TEXTS = '\n0 \n1';
 
@@ -43,8 +43,12 @@ function foldCharacter(character) {
 /** `text` without case, accents or punctuation. Spaces and line breaks stay. */
 export function fold(text) {
   // On Hermes, splitting is three times as fast as `replace`.
-  const parts = text.toLowerCase().split(AROUND_UNUSUAL);
-  for (let at = 1; at < parts.length; at += 2) parts[at] = foldCharacter(parts[at]);
+  const parts = text.toLowerCase().split(AROUND_PLAIN);
+  for (let at = 0, end = parts.length; at < end; at += 2) {
+    const unusual = parts[at];
+    parts[at] =
+      unusual.length > 1 ? unusual.split('').map(foldCharacter).join('') : foldCharacter(unusual);
+  }
   return parts.join('');
 }
 
@@ -63,8 +67,8 @@ export function foldAll(texts) {
 export function foldRepetitive(texts) {
   const places = new Map();
   const placeOfEach = texts.map((text) => {
-    if (!places.has(text)) places.set(text, places.size);
-    return places.get(text);
+    const place = places.get(text);
+    return place ?? places.set(text, places.size).size - 1;
   });
   const folded = foldAll([...places.keys()]);
   return placeOfEach.map((place) => folded[place]);

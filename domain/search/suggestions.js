@@ -1,4 +1,4 @@
-import { asWordStarts, createNarrower, foldName, hasWords } from './words.js';
+import { asWordStarts, createNarrower, foldName, hasWords, hasWordsOnOneLine } from './words.js';
 
 const FEWEST_LETTERS = 3;
 
@@ -9,9 +9,7 @@ function streetCounter(entries) {
   return (starts) => {
     const matches = narrow(starts);
     if (starts.length === 1) return matches.length;
-    const atOneAddress = ({ streets }) =>
-      streets.split('\n').some((line) => hasWords(line, starts));
-    return matches.filter(atOneAddress).length;
+    return matches.filter(({ streets }) => hasWordsOnOneLine(streets, starts)).length;
   };
 }
 

@@ -8,6 +8,10 @@ export function hasWords(folded, words) {
   return true;
 }
 
+/** As `hasWords`, within any one line. Few texts hold the words at all, so that is asked first. */
+export const hasWordsOnOneLine = (folded, words) =>
+  hasWords(folded, words) && folded.split('\n').some((line) => hasWords(line, words));
+
 // Streets and clients match from the start of a word: "ari" is no reason to offer Marin Street.
 // A space goes before each word and before each line to say so.
 
@@ -27,7 +31,10 @@ export function createNarrower(items, withWord) {
   return (words) => {
     const narrows = lastWords.every((old) => words.some((word) => word.includes(old)));
     const untried = narrows ? words.filter((word) => !lastWords.includes(word)) : words;
-    lastMatches = untried.reduce(withWord, narrows ? lastMatches : items);
+    const before = narrows ? lastMatches : items;
+    const matches = untried.reduce(withWord, before);
+    // The same array, when none was lost, spares the stages that follow.
+    lastMatches = matches.length === before.length ? before : matches;
     lastWords = words;
     return lastMatches;
   };
