@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { project, unproject, worldPixels } from '../../domain/map/projection.js';
 
@@ -9,7 +9,7 @@ export const PROVIDER_GOOGLE = 'google';
 
 const initialState = () => ({
   size: { width: 390, height: 560 },
-  /** `{ lat, lng, zoom }` */
+  /** `{ lat, lng, zoom }` at the middle of the map less its padding, as Google counts it. */
   camera: null,
   /** The mounted map's props. */
   props: null,
@@ -18,10 +18,13 @@ const initialState = () => ({
   slow: false,
 });
 
+const padding = () => fakeMap.props.mapPadding?.bottom ?? 0;
+
 function regionOf(camera) {
   const { x, y } = project(camera);
   const half = (pixels) => pixels / 2 / worldPixels(camera.zoom);
-  const { width, height } = fakeMap.size;
+  const { width } = fakeMap.size;
+  const height = fakeMap.size.height - padding();
   const northWest = unproject({ x: x - half(width), y: y - half(height) });
   const southEast = unproject({ x: x + half(width), y: y + half(height) });
   return {
@@ -41,6 +44,10 @@ export const fakeMap = {
     fakeMap.props.onRegionChange(regionOf(camera));
     fakeMap.props.onRegionChangeComplete(regionOf(camera));
   },
+  /** How far below the top of the map a place is drawn. */
+  heightOf: (place) =>
+    (project(place).y - project(fakeMap.camera).y) * worldPixels(fakeMap.camera.zoom) +
+    (fakeMap.size.height - padding()) / 2,
   tapGround: () => fakeMap.props.onPress({ nativeEvent: { action: 'press' } }),
 };
 
@@ -63,29 +70,34 @@ function readCamera({ center, zoom, heading, pitch }) {
 }
 
 export default function MapView({ ref, children, ...props }) {
+  const [ready, setReady] = useState(false);
+  const [firstProps] = useState(props);
   refuse({
     "not Google's map": props.provider !== PROVIDER_GOOGLE,
     'no key in this build': !Constants.expoConfig.extra.hasMapsKey[Platform.OS],
     'a region can crash Android': props.region || props.initialRegion,
     'Android would recentre on each tap': props.moveOnMarkerPress !== false,
-    "Android would show Google's toolbar": props.toolbarEnabled !== false,
+    "Android would show Google's toolbar":
+      ready && (props.toolbarEnabled !== false || firstProps.toolbarEnabled === false),
+    'padding leaves no map': props.mapPadding?.bottom >= fakeMap.size.height,
   });
-  const [ready, setReady] = useState(false);
-  const firstProps = useRef(props);
 
   useEffect(() => {
     fakeMap.props = props;
   });
   useEffect(() => {
-    fakeMap.camera = readCamera(firstProps.current.initialCamera);
+    fakeMap.camera = readCamera(firstProps.initialCamera);
     fakeMap.finishLoading = () => {
       setReady(true);
       fakeMap.props.onMapReady();
     };
     if (!fakeMap.slow) fakeMap.finishLoading();
-  }, []);
+  }, [firstProps]);
   useImperativeHandle(ref, () => ({
     // A map that is not ready drops the command without a word.
+    setCamera(camera) {
+      if (ready) fakeMap.camera = readCamera(camera);
+    },
     animateCamera(camera) {
       if (ready) Promise.resolve(readCamera(camera)).then(fakeMap.moveTo);
     },
@@ -96,9 +108,14 @@ export default function MapView({ ref, children, ...props }) {
 
 export function Marker({ children, pinColor, icon, onPress, ...props }) {
   refuse({
-    'child views are clipped on Android': children,
-    'only `image` draws alike on both platforms': pinColor || icon || !props.image,
-    'redrawn every 40 ms': props.tracksViewChanges !== false,
+    '`pinColor` keeps only a hue, and `icon` draws nothing': pinColor || icon,
+    ...Platform.select({
+      android: {
+        'child views are clipped on Android': children || !props.image,
+        'redrawn every 40 ms': props.tracksViewChanges !== false,
+      },
+      ios: { '`image` draws nothing on iOS': props.image || !children },
+    }),
     'no coordinates': !isPlace(props.coordinate),
   });
   // The map may hear of a marker's tap too.
@@ -107,5 +124,9 @@ export function Marker({ children, pinColor, icon, onPress, ...props }) {
     onPress(event);
     fakeMap.props.onPress(event);
   }
-  return <View {...props} onPress={press} />;
+  return (
+    <View {...props} onPress={press}>
+      {children}
+    </View>
+  );
 }

@@ -26,6 +26,9 @@ function cameraShowing(point, zoom, right = 0, down = 0) {
   return { ...unproject({ x: point.x - right / scale, y: point.y - down / scale }), zoom };
 }
 
+/** The camera that is centred this many points lower on the screen. */
+export const panDown = (camera, points) => cameraShowing(project(camera), camera.zoom, 0, -points);
+
 /** Where a camera draws a point, from the map's top left corner. */
 export function screenPosition(point, camera, size) {
   const centre = project(camera);

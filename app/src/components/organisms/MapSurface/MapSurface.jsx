@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
-import { cameraOfRegion, MAX_ZOOM, MIN_ZOOM } from '../../../../../domain/map/camera.js';
+import { cameraOfRegion, MAX_ZOOM, MIN_ZOOM, panDown } from '../../../../../domain/map/camera.js';
 import { selectedIn } from '../../../../../domain/map/selection.js';
 import { t } from '../../../core/i18n.js';
 import { ImageMarker } from './ImageMarker';
@@ -16,19 +16,20 @@ const QUIET_STYLE = ['poi', 'transit'].map((featureType) => ({
   stylers: [{ visibility: 'off' }],
 }));
 
-const nativeCamera = ({ lat, lng, zoom }) => ({
-  center: { latitude: lat, longitude: lng },
-  zoom,
-  heading: 0,
-  pitch: 0,
-});
+// Google's camera and regions are those of the map less its padding; ours are of the whole map.
+function nativeCamera(camera, covered) {
+  const { lat, lng, zoom } = panDown(camera, -covered / 2);
+  return { center: { latitude: lat, longitude: lng }, zoom, heading: 0, pitch: 0 };
+}
 
 /**
  * Google's map. It goes to each new `destination`, and reports `onMove(camera, atRest)`. Cameras
  * come from the model: the library's own ways to fit a region crash on Android before layout.
+ * Google's logo must stay in sight, so it moves above the `covered` points at the map's foot.
  */
 export function MapSurface({
   size,
+  covered,
   destination,
   markers,
   selectedPin,
@@ -39,16 +40,27 @@ export function MapSurface({
 }) {
   const map = useRef(null);
   const [ready, setReady] = useState(false);
-  const [initialCamera] = useState(() => nativeCamera(destination));
+  const [initialCamera] = useState(() => nativeCamera(destination, covered));
+  const lastCamera = useRef(destination);
   const speaks = useScreenReader();
 
+  // New padding would make the ground jump by half the change.
+  useLayoutEffect(() => {
+    if (ready) map.current.setCamera(nativeCamera(lastCamera.current, covered));
+  }, [ready, covered]);
+
+  const goTo = useEffectEvent((camera) =>
+    map.current.animateCamera(nativeCamera(camera, covered), { duration: MOVE_MS }),
+  );
   useEffect(() => {
-    if (ready) map.current.animateCamera(nativeCamera(destination), { duration: MOVE_MS });
+    if (ready) goTo(destination);
   }, [ready, destination]);
 
-  const report = (atRest) => (region) => {
-    if (ready) onMove(cameraOfRegion(region, size.width), atRest);
-  };
+  function report(region, atRest) {
+    if (!ready) return;
+    lastCamera.current = panDown(cameraOfRegion(region, size.width), covered / 2);
+    onMove(lastCamera.current, atRest);
+  }
 
   return (
     <MapView
@@ -57,6 +69,7 @@ export function MapSurface({
       style={StyleSheet.absoluteFill}
       provider={PROVIDER_GOOGLE}
       initialCamera={initialCamera}
+      mapPadding={{ top: 0, right: 0, bottom: covered, left: 0 }}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}
       customMapStyle={QUIET_STYLE}
@@ -64,13 +77,14 @@ export function MapSurface({
       rotateEnabled={false}
       pitchEnabled={false}
       showsIndoors={false}
-      toolbarEnabled={false}
+      // Android drops this setting when it comes before the map is ready.
+      toolbarEnabled={!ready}
       moveOnMarkerPress={false}
       showsMyLocationButton={false}
       showsUserLocation={here !== null}
       onMapReady={() => setReady(true)}
-      onRegionChange={report(false)}
-      onRegionChangeComplete={report(true)}
+      onRegionChange={(region) => report(region, false)}
+      onRegionChangeComplete={(region) => report(region, true)}
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPressMap()}
     >
       {markers.map((marker) => (

@@ -6,7 +6,7 @@ import { createLeafletMap } from './web/leafletMap.js';
 
 /** Leaflet's map, with the phone's props, and `allJobs` and `tilesUrl` to draw a background. */
 export function MapSurface(props) {
-  const { size, destination, markers, selectedPin, here, allJobs, cardHeight } = props;
+  const { size, destination, markers, selectedPin, here, allJobs, covered } = props;
   const element = useRef(null);
   const latest = useRef(props);
   const map = useRef(null);
@@ -32,7 +32,7 @@ export function MapSurface(props) {
       role="region"
       aria-label={t('map.name')}
       className="job-map"
-      style={{ '--card-height': `${cardHeight}px` }}
+      style={{ '--covered': `${covered}px` }}
     />
   );
 }

@@ -1,4 +1,6 @@
 import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centreOn, frame, reveal, zoomInto } from '../../../../../domain/map/camera.js';
 import { gridFor } from '../../../../../domain/map/grid.js';
 import { markersOf, pinsIn } from '../../../../../domain/map/markers.js';
@@ -14,6 +16,8 @@ import { useMapCamera } from './useMapCamera.js';
 import { useMapSelection } from './useMapSelection.js';
 
 const USUAL_CARD_HEIGHT = 230;
+// However large its text, the card leaves this much of the map, for Google's logo.
+const LOGO_ROOM = 40;
 
 export function MapOfJobs({
   size,
@@ -29,7 +33,10 @@ export function MapOfJobs({
   const { mapTilesUrl } = useSession();
   const { here, denied, locating, locate } = useLocate();
   const navigateTo = useNavigateTo();
-  const [cardHeight, setCardHeight] = useState(USUAL_CARD_HEIGHT);
+  const { bottom } = useSafeAreaInsets();
+  const [lastCardHeight, setCardHeight] = useState(USUAL_CARD_HEIGHT);
+  const tallestCard = size.height - LOGO_ROOM;
+  const cardHeight = Math.min(lastCardHeight, tallestCard);
 
   const pins = useMemo(() => pinsOf(jobs, filters), [jobs, filters]);
   const narrowed = jobs.length < allJobs.length;
@@ -45,7 +52,13 @@ export function MapOfJobs({
   );
   const { shown, select, turn, close } = useMapSelection({ pins, resultKey, active });
 
+  function uncover() {
+    Keyboard.dismiss();
+    close();
+  }
+
   function pressMarker(marker) {
+    Keyboard.dismiss();
     if (marker.kind === 'pin') {
       select(marker);
       move((camera) => reveal(marker, camera, size, cardHeight));
@@ -62,14 +75,14 @@ export function MapOfJobs({
   }
 
   function fit() {
-    close();
+    uncover();
     move(() => frame(pins, size));
   }
 
   async function goHere() {
     const position = await locate();
     if (position === null) return;
-    close();
+    uncover();
     move((camera) => centreOn(position, camera));
   }
 
@@ -78,15 +91,16 @@ export function MapOfJobs({
       <MapSurface
         {...{ size, destination, markers, here, allJobs, onMove }}
         selectedPin={shown?.pin}
-        cardHeight={shown ? cardHeight : 0}
+        covered={shown ? cardHeight : bottom}
         tilesUrl={mapTilesUrl}
         onPressMarker={pressMarker}
-        onPressMap={close}
+        onPressMap={uncover}
       />
       <MapControls denied={denied} locating={locating} onFit={fit} onLocate={goHere} />
       {shown && (
         <SummaryCard
           shown={shown}
+          maxHeight={tallestCard}
           context={{ ...card, here }}
           onTurn={turn}
           onClose={close}

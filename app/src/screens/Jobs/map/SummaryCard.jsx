@@ -24,6 +24,7 @@ const HeaderButton = ({ label, ...props }) => (
 export function SummaryCard({
   shown,
   context,
+  maxHeight,
   onTurn,
   onClose,
   onOpen,
@@ -37,7 +38,7 @@ export function SummaryCard({
     <View
       role="region"
       aria-label={t('map.card.name')}
-      style={[styles.sheet, { paddingBottom: space.md + bottom }]}
+      style={[styles.sheet, { maxHeight, paddingBottom: space.md + bottom }]}
       onLayout={onLayout}
     >
       <View style={styles.header}>
@@ -98,7 +99,6 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    maxHeight: '100%',
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.page,

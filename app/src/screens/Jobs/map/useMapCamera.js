@@ -1,16 +1,23 @@
 import { useRef, useState } from 'react';
-import { firstView, frame, zoomLevel } from '../../../../../domain/map/camera.js';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { firstView, frame, panDown, zoomLevel } from '../../../../../domain/map/camera.js';
 import { gridFor, sameGrid } from '../../../../../domain/map/grid.js';
 
 const NEVER = Symbol('never framed');
+const MOST_HIDDEN = 0.75;
 
 /**
  * Where the map is and where it should go. It frames the pins when it first has some, and for
  * each new `resultKey`; a sync never moves it. `narrowed` says that a search or filter is on.
  */
 export function useMapCamera({ pins, resultKey, narrowed, size }) {
+  // A phone's keyboard lies over the map, where it would hide what a search has just found.
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+
   function framing(isFirst) {
-    const camera = (isFirst && !narrowed ? firstView : frame)(pins, size);
+    const hidden = Math.min(keyboard, size.height * MOST_HIDDEN);
+    const inSight = { ...size, height: size.height - hidden };
+    const camera = panDown((isFirst && !narrowed ? firstView : frame)(pins, inSight), hidden / 2);
     return {
       destination: camera,
       clusteredAt: camera,

@@ -73,7 +73,7 @@
 }
 
 .job-map .leaflet-bottom {
-  bottom: var(--card-height);
+  bottom: var(--covered);
 }
 
 .job-map .leaflet-control-scale-line {
