@@ -12,6 +12,8 @@ const NEIGHBOURHOOD_ZOOM = 15;
 
 // Room for a marker at the edge, and for the buttons on the right.
 const MARGIN = { top: 52, right: 82, bottom: 44, left: 30 };
+// What is wide fits closer beneath those buttons than beside them.
+const BELOW_BUTTONS = { ...MARGIN, top: 166, right: MARGIN.left };
 
 const UNITED_STATES = [project({ lat: 49, lng: -124 }), project({ lat: 25, lng: -67 })];
 
@@ -39,18 +41,24 @@ export function screenPosition(point, camera, size) {
   };
 }
 
+function zoomToFit({ left, top, right, bottom }, size, margin) {
+  // With the keyboard up, the map may be smaller than its margins.
+  const width = Math.max(size.width - margin.left - margin.right, size.width / 3);
+  const height = Math.max(size.height - margin.top - margin.bottom, size.height / 3);
+  return stepDown(Math.min(zoomToShow(right - left, width), zoomToShow(bottom - top, height)));
+}
+
 /** The closest camera that shows every point; with none, the whole country. */
 export function frame(points, size, { minZoom = MIN_ZOOM, maxZoom = STREET_ZOOM } = {}) {
-  const { left, top, right, bottom } = boundsOf(points.length > 0 ? points : UNITED_STATES);
-  // With the keyboard up, the map may be smaller than its margins.
-  const width = Math.max(size.width - MARGIN.left - MARGIN.right, size.width / 3);
-  const height = Math.max(size.height - MARGIN.top - MARGIN.bottom, size.height / 3);
-  const fitting = Math.min(zoomToShow(right - left, width), zoomToShow(bottom - top, height));
+  const bounds = boundsOf(points.length > 0 ? points : UNITED_STATES);
+  const zoomWith = (margin) => clamp(zoomToFit(bounds, size, margin), minZoom, maxZoom);
+  const isTall = size.height > size.width;
+  const margin = isTall && zoomWith(BELOW_BUTTONS) > zoomWith(MARGIN) ? BELOW_BUTTONS : MARGIN;
   return cameraShowing(
-    { x: (left + right) / 2, y: (top + bottom) / 2 },
-    clamp(stepDown(fitting), minZoom, maxZoom),
-    (MARGIN.left - MARGIN.right) / 2,
-    (MARGIN.top - MARGIN.bottom) / 2,
+    { x: (bounds.left + bounds.right) / 2, y: (bounds.top + bounds.bottom) / 2 },
+    zoomWith(margin),
+    (margin.left - margin.right) / 2,
+    (margin.top - margin.bottom) / 2,
   );
 }
 

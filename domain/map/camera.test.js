@@ -8,6 +8,7 @@ import { project, unproject, worldPixels } from './projection.js';
 import { jobAt, MISSION, offset } from './testing/places.js';
 
 const PHONE = { width: 390, height: 560 };
+const TALL = { width: 360, height: 560 };
 const NEW_YORK = { lat: 40.75, lng: -73.99 };
 
 const isInside = ({ x, y }, { width, height }) => x > 0 && x < width && y > 0 && y < height;
@@ -18,6 +19,12 @@ test('a frame holds every point, even on a map squeezed by the keyboard', () => 
     const camera = frame(points, size);
     assert.ok(points.every((point) => isInside(screenPosition(point, camera, size), size)));
   }
+});
+
+test('what is wide takes the whole width of a phone', () => {
+  const points = [MISSION, NEW_YORK].map(project);
+  const [west, east] = points.map((point) => screenPosition(point, frame(points, TALL), TALL));
+  assert.ok(east.x - west.x > TALL.width * 0.7);
 });
 
 test('one point is framed at street level, and none gives the whole country', () => {

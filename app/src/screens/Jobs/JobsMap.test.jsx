@@ -217,6 +217,9 @@ test('location is asked for only at a tap, which centres the map on the user', a
   expect(fakeMap.heightOf(NEW_YORK)).toBeCloseTo(fakeMap.size.height / 2);
   expect([fakeLocation.prompts, fakeMap.props.showsUserLocation]).toEqual([1, true]);
   expect(fakeLocation.watches.size).toBe(0);
+
+  await press('List', 'tab');
+  expect(fakeMap.props.showsUserLocation).toBe(false);
 });
 
 test('a build with no Maps key explains itself instead of mounting the map', async () => {

@@ -4,6 +4,9 @@ import { t } from '../../../core/i18n.js';
 import { TOUCH_TARGET, colors, radius, shadows, space } from '../../../core/theme.js';
 import { layout } from '../../../styles/layout.js';
 
+/** How far down the map the buttons reach. */
+export const CONTROLS_HEIGHT = space.md + 2 * TOUCH_TARGET + 10;
+
 export function MapControls({ denied, locating, onFit, onLocate }) {
   return (
     <View style={styles.controls}>

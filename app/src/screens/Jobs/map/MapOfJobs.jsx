@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,14 +11,14 @@ import { useAllJobs } from '../../../hooks/useAllJobs.js';
 import { useLocate } from '../../../hooks/useLocate.js';
 import { useNavigateTo } from '../../../hooks/useNavigateTo.js';
 import { useSession } from '../../../hooks/useSession.js';
-import { MapControls } from './MapControls';
+import { CONTROLS_HEIGHT, MapControls } from './MapControls';
 import { SummaryCard } from './SummaryCard';
 import { useMapCamera } from './useMapCamera.js';
 import { useMapSelection } from './useMapSelection.js';
 
 const USUAL_CARD_HEIGHT = 230;
-// However large its text, the card leaves this much of the map, for Google's logo.
-const LOGO_ROOM = 40;
+// However large its text, the card leaves this much of the map, for its pin and Google's logo.
+const LEAST_MAP = 56;
 
 export function MapOfJobs({
   size,
@@ -29,13 +30,14 @@ export function MapOfJobs({
   onRecord,
   ...card
 }) {
+  const inFront = useIsFocused() && active;
   const allJobs = useAllJobs();
   const { mapTilesUrl } = useSession();
   const { here, denied, locating, locate } = useLocate();
   const navigateTo = useNavigateTo();
   const { bottom } = useSafeAreaInsets();
   const [lastCardHeight, setCardHeight] = useState(USUAL_CARD_HEIGHT);
-  const tallestCard = size.height - LOGO_ROOM;
+  const tallestCard = size.height - LEAST_MAP;
   const cardHeight = Math.min(lastCardHeight, tallestCard);
 
   const pins = useMemo(() => pinsOf(jobs, filters), [jobs, filters]);
@@ -50,7 +52,8 @@ export function MapOfJobs({
     () => markersOf(pins, gridFor(clusteredAt, size)),
     [pins, clusteredAt, size],
   );
-  const { shown, select, turn, close } = useMapSelection({ pins, resultKey, active });
+  const { shown, select, turn, close } = useMapSelection({ pins, resultKey, inFront });
+  const covered = shown ? cardHeight : bottom;
 
   function uncover() {
     Keyboard.dismiss();
@@ -89,14 +92,17 @@ export function MapOfJobs({
   return (
     <>
       <MapSurface
-        {...{ size, destination, markers, here, allJobs, onMove }}
+        {...{ size, destination, markers, covered, allJobs, onMove }}
+        // Google's dot keeps the GPS running, even on a map that is out of sight.
+        here={inFront ? here : null}
         selectedPin={shown?.pin}
-        covered={shown ? cardHeight : bottom}
         tilesUrl={mapTilesUrl}
         onPressMarker={pressMarker}
         onPressMap={uncover}
       />
-      <MapControls denied={denied} locating={locating} onFit={fit} onLocate={goHere} />
+      {size.height - covered >= CONTROLS_HEIGHT && (
+        <MapControls denied={denied} locating={locating} onFit={fit} onLocate={goHere} />
+      )}
       {shown && (
         <SummaryCard
           shown={shown}

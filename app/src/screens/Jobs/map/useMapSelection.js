@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { resolveSelection, selectMarker, turnPage } from '../../../../../domain/map/selection.js';
 
 /** What the summary card shows. A new search or filter closes it, as does Android's Back. */
-export function useMapSelection({ pins, resultKey, active }) {
+export function useMapSelection({ pins, resultKey, inFront }) {
   const [selection, setSelection] = useState(null);
   const shown = useMemo(
     () => resolveSelection(selection?.resultKey === resultKey ? selection : null, pins),
@@ -12,7 +11,7 @@ export function useMapSelection({ pins, resultKey, active }) {
   );
   if (selection !== null && shown === null) setSelection(null);
 
-  const takesBack = useIsFocused() && active && shown !== null && Platform.OS === 'android';
+  const takesBack = inFront && shown !== null && Platform.OS === 'android';
   useEffect(() => {
     if (!takesBack) return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
