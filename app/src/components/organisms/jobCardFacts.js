@@ -3,13 +3,14 @@ import { nearestAddress } from '../../../../domain/jobs/order.js';
 import { descriptionSnippet } from '../../../../domain/search/highlight.js';
 import { formatMiles } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
+import { joinFacts } from '../joinFacts.js';
 import { describeDue } from '../molecules/DueLabel';
 
 export const describeAttempts = (count) =>
   count === 0 ? t('jobCard.noAttempts') : t('jobCard.attempts', { count });
 
 /** Names the nearest of `candidates`, so that the street and the distance are of the same door. */
-function describePlace(job, candidates, here) {
+export function describePlace(job, candidates, here) {
   const nearest = here && nearestAddress(candidates, here);
   const address = nearest?.address ?? candidates[0];
   const others = job.addresses.length - 1;
@@ -18,11 +19,7 @@ function describePlace(job, candidates, here) {
     others > 0 && t('jobCard.moreAddresses', { count: others }),
     nearest && formatMiles(nearest.metres),
   ];
-  // A line may break between the parts, but "0.4 mi" and "+1 address" stay whole.
-  return parts
-    .filter(Boolean)
-    .map((part, at) => (at > 0 ? part.replace(' ', '\u00a0') : part))
-    .join(' · ');
+  return joinFacts(...parts);
 }
 
 function describeUpload(job) {

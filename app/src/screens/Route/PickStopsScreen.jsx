@@ -13,20 +13,23 @@ import { describeDue } from '../../components/molecules/DueLabel';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Screen } from '../../components/molecules/Screen';
 import { SearchField } from '../../components/molecules/SearchField';
+import { describePlace } from '../../components/organisms/jobCardFacts.js';
 import { t } from '../../core/i18n.js';
 import { space } from '../../core/theme.js';
+import { useHere } from '../../hooks/useHere.js';
 import { useJobResults } from '../../hooks/useJobResults.js';
 import { useRouteStops } from '../../hooks/useRouteStops.js';
 import { layout } from '../../styles/layout.js';
 
-function describeStop(job, today) {
-  const [address] = routableAddresses(job, today);
-  const place = address ? `${address.line1}, ${address.city}` : t('route.cannotRoute');
+function describeStop(job, today, here) {
+  const addresses = routableAddresses(job, today);
+  const place = addresses.length > 0 ? describePlace(job, addresses, here) : t('route.cannotRoute');
   return `${describeDue(job, today).text} · ${job.number}\n${place}`;
 }
 
 export function PickStopsScreen({ navigation }) {
   const { route, toggle, change } = useRouteStops();
+  const { here } = useHere();
   const [text, setText] = useState('');
   const found = useJobResults({ text, filters: NO_FILTERS, today: route.day });
   const jobs = useMemo(
@@ -79,7 +82,7 @@ export function PickStopsScreen({ navigation }) {
             <View style={styles.row}>
               <ChoiceRow
                 label={job.recipientName}
-                detail={describeStop(job, route.day)}
+                detail={describeStop(job, route.day, here)}
                 checked={hasStop(route, job.id)}
                 onPress={() => toggle(job.id)}
               />

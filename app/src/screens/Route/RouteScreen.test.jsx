@@ -31,6 +31,14 @@ const expectOrder = (...names) =>
     expect(handles).toEqual(names.map((name) => `Reorder ${name}`));
   });
 
+test('each job to pick says how far away it is', async () => {
+  await renderApp(standIn);
+  await screen.findAllByTestId('job-card');
+  await openFromDrawer('Route');
+  await press('Pick jobs');
+  expect(await screen.findByRole('checkbox', { name: /Far.*1\.9\smi/s })).toBeOnTheScreen();
+});
+
 test("a screen reader's order survives a restart with no signal, until it is optimised", async () => {
   await planRoute();
   await expectOrder('Near', 'Middle', 'Far');

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Text } from '../../components/atoms/Text';
+import { joinFacts } from '../../components/joinFacts.js';
 import { Notice } from '../../components/molecules/Notice';
 import { t } from '../../core/i18n.js';
 import { TOUCH_TARGET, colors, space } from '../../core/theme.js';
@@ -22,7 +23,7 @@ export function RouteSummary({ plan }) {
   return (
     <View style={styles.summary}>
       <Text variant="title" color="primary" aria-live="polite">
-        {count > 0 ? `${left} · ${drive}` : t('route.allAttempted')}
+        {count > 0 ? joinFacts(left, ...drive) : t('route.allAttempted')}
       </Text>
       {count > 0 && (
         <View style={[layout.wrap, styles.basis]}>

@@ -3,6 +3,7 @@ import { streetLine } from '../../../../domain/geo/address.js';
 import { Icon } from '../../components/atoms/Icon';
 import { Text } from '../../components/atoms/Text';
 import { Touchable } from '../../components/atoms/Touchable';
+import { joinFacts } from '../../components/joinFacts.js';
 import { t } from '../../core/i18n.js';
 import { colors, space } from '../../core/theme.js';
 import { layout } from '../../styles/layout.js';
@@ -13,7 +14,7 @@ export const stopHeight = (fontScale) => Math.ceil(59 * Math.min(fontScale, 2)) 
 
 function progressOf({ attempted, drive }, isNext) {
   if (attempted) return t('route.attempted');
-  return [isNext && t('route.next'), drive && describeDrive(drive)].filter(Boolean).join(' · ');
+  return joinFacts(isNext && t('route.next'), ...(drive ? describeDrive(drive) : []));
 }
 
 export function StopRow({ stop, position, isNext, onPress }) {

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { localityLine, streetLine } from '../../../../../domain/geo/address.js';
 import { hasCoordinates, metresBetween } from '../../../../../domain/geo/distance.js';
 import { Button } from '../../../components/atoms/Button';
+import { joinFacts } from '../../../components/joinFacts.js';
 import { Panel } from '../../../components/molecules/Panel';
 import { formatMiles } from '../../../core/format.js';
 import { t } from '../../../core/i18n.js';
@@ -11,8 +12,8 @@ import { DetailRow } from './DetailRow';
 
 function addressLines(address, here) {
   if (!hasCoordinates(address)) return [localityLine(address), t('jobDetail.notLocated')];
-  const distance = here && formatMiles(metresBetween(here, address)).replace(' ', '\u00A0');
-  return [[localityLine(address), distance].filter(Boolean).join(' · ')];
+  const distance = here && formatMiles(metresBetween(here, address));
+  return [joinFacts(localityLine(address), distance)];
 }
 
 export function AddressesPanel({ addresses }) {
