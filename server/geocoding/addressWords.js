@@ -50,7 +50,7 @@ export const regionKey = remembered((region) => {
 export const houseNumberKey = (number) =>
   number
     .toLowerCase()
-    .replace(/^(\d{1,3})[,. ](\d{3})$/, '$1$2')
+    .replace(/^(\d{1,3})[,.\s](\d{3})$/, '$1$2')
     .replace(/\.0+$/, '')
     .replace(/\s*½/, ' 1/2')
     .replace(/^(\d+)[\s-]*([a-z])$/, '$1$2')
@@ -60,7 +60,7 @@ const UNIT_WORDS = 'apartment|apt|unit|suite|ste|floor|fl|room|rm|building|bldg|
 const UNIT_WORD = new RegExp(`^(?:${UNIT_WORDS})$`);
 
 export const unitKey = (unit) =>
-  wordsOf(unit)
+  wordsOf(unit.replace(/\.0+$/, ''))
     .filter((word) => !UNIT_WORD.test(word))
     .join('');
 

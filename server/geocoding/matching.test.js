@@ -31,6 +31,7 @@ for (const [line1, number, street] of [
   ['12-B Alder St', '12 B', 'ALDER ST'],
   ['12½ Alder St', '12 1/2', 'ALDER ST'],
   ['12 1/2 Alder St', '12', '1/2 ALDER ST'],
+  ['21950 Alder St', '21\u202f950', 'ALDER ST'],
   ['37-15 82nd St', '37-15', '82 ST'],
   ['120 Alder St Apt 4', '120', 'ALDER ST'],
   ['120 Alder St, Suite B', '120', 'ALDER ST'],
@@ -84,11 +85,11 @@ test('points that disagree about where a house is give no place', () => {
 test('in a large complex the unit decides, and an unknown unit is a miss', () => {
   const complex = [
     point('1', 'ALDER ST', { unit: 'APT 1', ...metresNorth(300) }),
-    point('1', 'ALDER ST', { unit: 'APT 2' }),
+    point('1', 'ALDER ST', { unit: '2.0' }),
   ];
   assert.deepEqual(find('1 Alder St', complex, { line2: '#2' }), HERE);
   assert.deepEqual(find('1 Alder St Unit 2', complex), HERE);
-  assert.equal(find('1 Alder St', complex, { line2: '#3' }), null);
+  assert.equal(find('1 Alder St', complex, { line2: '#20' }), null);
 });
 
 test('ZIP codes regain their zeros and lose their extension', () => {
