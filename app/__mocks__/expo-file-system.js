@@ -125,10 +125,6 @@ export class File extends Entry {
     return handle;
   }
 
-  async base64() {
-    return Buffer.from(await this.bytes()).toString('base64');
-  }
-
   async text() {
     return Buffer.from(await this.bytes()).toString();
   }
