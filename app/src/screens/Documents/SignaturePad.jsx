@@ -43,7 +43,6 @@ export function SignaturePad({ invalid, onChange, children }) {
 const styles = StyleSheet.create({
   pad: {
     height: 220,
-    flexShrink: 1,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.outline,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { isBlank } from '../../../../domain/signature/strokes.js';
 import { Button } from '../../components/atoms/Button';
 import { FieldError } from '../../components/atoms/FieldError';
@@ -16,6 +16,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useLoadedOnline } from '../../hooks/useLoadedOnline.js';
 import { useSaveSignature } from '../../hooks/useSaveSignature.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { layout } from '../../styles/layout.js';
 import { loadInk } from './loadInk';
 import { SignaturePad } from './SignaturePad';
 
@@ -76,17 +77,20 @@ export function SignatureScreen({ navigation }) {
           <SignaturePad invalid={Boolean(blankError)} onChange={setStrokes}>
             <ink.InkCanvas strokes={strokes} />
           </SignaturePad>
-          <FieldError error={blankError} />
-          {save.error ? (
-            <Notice
-              tone="error"
-              text={t('signature.failed', { reason: describeError(save.error) })}
-            />
-          ) : (
-            <Text variant="detail" color="secondary" maxFontSizeMultiplier={1.4}>
-              {t('signature.laterOnly')}
-            </Text>
-          )}
+          {/* Only the words scroll: a scroll view around the pad would take its strokes. */}
+          <ScrollView contentContainerStyle={layout.stack} tabIndex={0}>
+            <FieldError error={blankError} />
+            {save.error ? (
+              <Notice
+                tone="error"
+                text={t('signature.failed', { reason: describeError(save.error) })}
+              />
+            ) : (
+              <Text variant="detail" color="secondary">
+                {t('signature.laterOnly')}
+              </Text>
+            )}
+          </ScrollView>
         </>
       ) : (
         <PadPlaceholder {...loading} />

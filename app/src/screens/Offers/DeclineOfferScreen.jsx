@@ -1,4 +1,5 @@
 import { useFormik } from 'formik';
+import { useRef } from 'react';
 import { declineOfferSchema } from '../../../../domain/schemas/offer.js';
 import { Text } from '../../components/atoms/Text';
 import { TextField } from '../../components/atoms/TextField';
@@ -27,16 +28,24 @@ export function DeclineOfferScreen({ navigation, route }) {
     if (navigation.isFocused()) navigation.goBack();
   });
 
+  // Focus brings the field, and so its error, into view.
+  const field = useRef(null);
+  function submit() {
+    if (!declineOfferSchema.isValidSync(form.values)) field.current.focus();
+    form.submitForm();
+  }
+
   return (
     <AnswerScreen
       title={t('offers.declineTitle')}
       offer={offer}
       answer={answer}
-      button={{ label: t('offers.decline'), danger: true, onPress: () => form.submitForm() }}
+      button={{ label: t('offers.decline'), danger: true, onPress: submit }}
       onBack={navigation.goBack}
     >
       <Panel>
         <TextField
+          ref={field}
           label={t('offers.reason')}
           multiline
           numberOfLines={3}

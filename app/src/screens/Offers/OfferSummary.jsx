@@ -13,7 +13,7 @@ export function OfferSummary({ offer }) {
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
-        <Text variant="name" style={layout.fill}>
+        <Text variant="name" style={styles.sender}>
           {offer.fromName}
         </Text>
         <Text variant="name" color="primary">
@@ -34,6 +34,7 @@ export function OfferSummary({ offer }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 2 },
-  heading: { flexDirection: 'row', gap: space.md },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  sender: { flexGrow: 1, flexBasis: '65%', maxWidth: '100%' },
   marks: { marginTop: space.xs, columnGap: space.md },
 });

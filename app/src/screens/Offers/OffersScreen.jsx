@@ -51,7 +51,11 @@ export function OffersScreen({ navigation }) {
       scroll={!inbox.offers}
     >
       {inbox.offers ? (
-        <OfferList {...inbox} onNavigate={navigation.navigate} />
+        <OfferList
+          {...inbox}
+          error={status.online && inbox.error}
+          onNavigate={navigation.navigate}
+        />
       ) : (
         <NotLoaded online={status.online} error={inbox.error} refresh={inbox.refresh} />
       )}
