@@ -1,13 +1,21 @@
 import { addDays } from '../dates.js';
+import { rememberLast } from '../rememberLast.js';
 import { isOpen } from './status.js';
 
 export const WEEK_DAYS = 7;
+
+// Date sums are slow on Hermes, and every keystroke asks for these a hundred times.
+const daysAhead = rememberLast((today) => ({
+  tomorrow: addDays(today, 1),
+  weekEnd: addDays(today, WEEK_DAYS),
+}));
 
 /** The section of the list that a job is in when sorted by due date. */
 export function dueSection({ status, dueDate }, today) {
   if (!isOpen(status)) return 'closed';
   if (dueDate < today) return 'overdue';
   if (dueDate === today) return 'today';
-  if (dueDate === addDays(today, 1)) return 'tomorrow';
-  return dueDate <= addDays(today, WEEK_DAYS) ? 'week' : 'later';
+  const { tomorrow, weekEnd } = daysAhead(today);
+  if (dueDate === tomorrow) return 'tomorrow';
+  return dueDate <= weekEnd ? 'week' : 'later';
 }
