@@ -1,7 +1,7 @@
 import { compareByDue, sortByDue } from '../jobs/order.js';
 import { firstIndexPast } from '../jobs/sections.js';
 import { JOB_STATUSES } from '../jobs/status.js';
-import { foldAll, foldRepetitive } from './fold.js';
+import { foldAll } from './fold.js';
 import { asNameLine } from './words.js';
 
 // Past this many changed jobs, sorting everything again beats moving them one by one.
@@ -15,24 +15,41 @@ const streetLines = (addresses) => addresses.map(({ line1 }) => asNameLine(line1
 function toEntries(jobs) {
   const { length } = jobs;
   // Hermes overwrites an element much faster than it appends one.
-  const [entries, titles, streets, descriptions] = [0, 1, 2, 3].map(() => jobs.slice());
+  const [entries, titles, streets] = [jobs.slice(), jobs.slice(), jobs.slice()];
+  // Descriptions are mostly stock wording, so jobs share them, and each is searched once.
+  const descriptions = new Map();
   for (let at = 0; at < length; at += 1) {
     const job = jobs[at];
     const { addresses, status, dueDate, number } = job;
     titles[at] = job.recipientName + '\n' + number;
-    descriptions[at] = job.description;
     streets[at] = addresses.length === 1 ? asNameLine(addresses[0].line1) : streetLines(addresses);
+    let description = descriptions.get(job.description);
+    if (!description) {
+      description = { text: '', lastWord: '', hasLastWord: true };
+      descriptions.set(job.description, description);
+    }
     const statusIndex = STATUS_INDEXES[status];
     const client = job.client?.name ?? '';
-    entries[at] = { job, status, statusIndex, dueDate, number, client, text: '', streets: '' };
+    entries[at] = {
+      job,
+      status,
+      statusIndex,
+      dueDate,
+      number,
+      client,
+      description,
+      title: '',
+      streets: '',
+    };
   }
 
+  const foldedDescriptions = foldAll([...descriptions.keys()]);
+  [...descriptions.values()].forEach((shared, at) => (shared.text = foldedDescriptions[at]));
   const foldedTitles = foldAll(titles);
-  const foldedDescriptions = foldRepetitive(descriptions);
   const foldedStreets = foldAll(streets);
   for (let at = 0; at < length; at += 1) {
     const entry = entries[at];
-    entry.text = foldedTitles[at] + '\n' + foldedDescriptions[at];
+    entry.title = foldedTitles[at];
     entry.streets = foldedStreets[at];
   }
   return entries;

@@ -14,8 +14,8 @@ function beginsAlmostWith(name, start, word) {
   );
 }
 
-function nameAlmostHas(text, word) {
-  const name = text.slice(0, text.indexOf('\n'));
+function nameAlmostHas(title, word) {
+  const name = title.slice(0, title.indexOf('\n'));
   for (let start = 0; start >= 0; start = name.indexOf(' ', start) + 1 || -1) {
     if (beginsAlmostWith(name, start, word)) return true;
   }
@@ -24,7 +24,7 @@ function nameAlmostHas(text, word) {
 
 /**
  * The entries, up to `limit`, that would match but for one typo in a word of the recipient's name.
- * An entry's text starts with that name.
+ * An entry's title starts with that name.
  */
 export function closeMatches(entries, words, limit) {
   // Wherever the slip is, it leaves the letters before the middle one, or those after it, whole.
@@ -36,17 +36,17 @@ export function closeMatches(entries, words, limit) {
       tail: word.slice((word.length >> 1) + 1),
       others: words.filter((other) => other !== word),
     }));
-  const isClose = (text) =>
+  const isClose = ({ title, description }) =>
     suspects.some(
       ({ word, head, tail, others }) =>
-        (text.includes(head) || text.includes(tail)) &&
-        others.every((other) => text.includes(other)) &&
-        nameAlmostHas(text, word),
+        (title.includes(head) || title.includes(tail)) &&
+        others.every((other) => title.includes(other) || description.text.includes(other)) &&
+        nameAlmostHas(title, word),
     );
 
   const close = [];
   for (let at = 0; suspects.length > 0 && at < entries.length && close.length < limit; at += 1) {
-    if (isClose(entries[at].text)) close.push(entries[at]);
+    if (isClose(entries[at])) close.push(entries[at]);
   }
   return close;
 }

@@ -17,7 +17,12 @@ function withWord(entries, word) {
   let kept = 0;
   for (let at = 0, end = entries.length; at < end; at += 1) {
     const entry = entries[at];
-    if (entry.text.indexOf(word) >= 0) matches[kept++] = entry;
+    const { description } = entry;
+    if (description.lastWord !== word) {
+      description.lastWord = word;
+      description.hasLastWord = description.text.includes(word);
+    }
+    if (description.hasLastWord || entry.title.includes(word)) matches[kept++] = entry;
   }
   matches.length = kept;
   return matches;

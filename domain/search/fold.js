@@ -63,15 +63,4 @@ export function foldAll(texts) {
   return folded.length === texts.length ? folded : texts.map(fold);
 }
 
-/** As `foldAll`, for texts that are mostly stock wording: each distinct one is folded once. */
-export function foldRepetitive(texts) {
-  const places = new Map();
-  const placeOfEach = texts.map((text) => {
-    const place = places.get(text);
-    return place ?? places.set(text, places.size).size - 1;
-  });
-  const folded = foldAll([...places.keys()]);
-  return placeOfEach.map((place) => folded[place]);
-}
-
 export const foldedWords = (text) => [...new Set(fold(text).split(/[ \n]/).filter(Boolean))];
