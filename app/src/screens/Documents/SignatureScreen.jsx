@@ -73,23 +73,22 @@ export function SignatureScreen({ navigation }) {
     >
       {ink ? (
         <>
-          <Text maxFontSizeMultiplier={1.4}>{t('signature.hint')}</Text>
           <SignaturePad invalid={Boolean(blankError)} onChange={setStrokes}>
             <ink.InkCanvas strokes={strokes} />
           </SignaturePad>
           {/* Only the words scroll: a scroll view around the pad would take its strokes. */}
           <ScrollView contentContainerStyle={layout.stack} tabIndex={0}>
             <FieldError error={blankError} />
-            {save.error ? (
+            {save.error && (
               <Notice
                 tone="error"
                 text={t('signature.failed', { reason: describeError(save.error) })}
               />
-            ) : (
-              <Text variant="detail" color="secondary">
-                {t('signature.laterOnly')}
-              </Text>
             )}
+            <Text>{t('signature.hint')}</Text>
+            <Text variant="detail" color="secondary">
+              {t('signature.laterOnly')}
+            </Text>
           </ScrollView>
         </>
       ) : (
