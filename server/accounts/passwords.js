@@ -1,6 +1,6 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import { oneAtATime } from '../oneAtATime.js';
+import { limitFunction } from 'p-limit';
 
 // A hash takes just over 32 MB, which the allocator hands straight back to the system. It would
 // keep a smaller block, once for each worker thread.
@@ -9,11 +9,13 @@ const MAX_MEMORY_BYTES = 64_000_000;
 const KEY_BYTES = 32;
 
 // A burst of sign-ins then neither adds up nor takes the threads that uploads need.
-const derive = oneAtATime((password, salt, cost) =>
-  promisify(scrypt)(password.normalize('NFC'), salt, KEY_BYTES, {
-    ...cost,
-    maxmem: MAX_MEMORY_BYTES,
-  }),
+const derive = limitFunction(
+  (password, salt, cost) =>
+    promisify(scrypt)(password.normalize('NFC'), salt, KEY_BYTES, {
+      ...cost,
+      maxmem: MAX_MEMORY_BYTES,
+    }),
+  { concurrency: 1 },
 );
 
 const format = ({ N, r, p }, salt, key) => ['scrypt', N, r, p, salt, key.toString('hex')].join('$');

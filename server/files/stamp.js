@@ -1,9 +1,9 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { limitFunction } from 'p-limit';
 import sharp from 'sharp';
 import { formatOffset, formatStamp } from '../../domain/dates.js';
 import { hasCoordinates } from '../../domain/geo/distance.js';
-import { oneAtATime } from '../oneAtATime.js';
 import { openImage } from './content.js';
 
 const FONT_FILE = createRequire(import.meta.url).resolve(
@@ -62,4 +62,4 @@ async function drawStamped(context, photo) {
  * A copy of a photo (its attachments row), with its time and place in a band below the picture.
  * A share page asks for all its photos at once, which would take the threads that uploads need.
  */
-export const stampedPhoto = oneAtATime(drawStamped);
+export const stampedPhoto = limitFunction(drawStamped, { concurrency: 1 });
