@@ -36,6 +36,14 @@ export const formatFileSize = (bytes) =>
     ? t('unit.kilobytes', { value: Math.max(1, Math.round(bytes / 1000)) })
     : t('unit.megabytes', { value: (bytes / 1_000_000).toFixed(1) });
 
+export const dotted = (parts) => parts.filter(Boolean).join(' · ');
+
+const unbroken = (text) => text.replace(/ /g, '\u00a0');
+
+/** "815 Capp St · +1 address · 0.4 mi". A line breaks within the first fact, or after a dot. */
+export const joinFacts = (first, ...others) =>
+  [first, ...others.filter(Boolean).map(unbroken)].filter(Boolean).join('\u00a0· ');
+
 /** A sentence for the user about a call that failed. */
 export function describeError(error) {
   if (error?.status === 0) return t('error.noConnection');

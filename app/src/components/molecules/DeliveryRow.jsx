@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { dotted } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { TOUCH_TARGET, space } from '../../core/theme.js';
 import { layout } from '../../styles/layout.js';
@@ -20,7 +21,7 @@ export function DeliveryRow({ email, status, time }) {
       <View style={layout.fill}>
         <Text>{email}</Text>
         <Text aria-live="polite" variant="detail" weight="medium" color={color}>
-          {[t(`delivery.${status}`), time].filter(Boolean).join(' · ')}
+          {dotted([t(`delivery.${status}`), time])}
         </Text>
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatRecentTime } from '../../core/format.js';
+import { dotted, formatRecentTime } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { colors, space } from '../../core/theme.js';
 import { layout } from '../../styles/layout.js';
@@ -20,7 +20,7 @@ export function OfflineBanner({ status: { online, lastSyncAt, unsentCount } }) {
     <View role="status" aria-live="polite" style={[layout.row, styles.banner]}>
       <Icon name="wifi-off" color="onPrimary" size={16} />
       <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.4} style={layout.fill}>
-        {parts.filter(Boolean).join(' · ')}
+        {dotted(parts)}
       </Text>
     </View>
   );

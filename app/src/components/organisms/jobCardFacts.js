@@ -1,9 +1,8 @@
 import { streetLine } from '../../../../domain/geo/address.js';
 import { nearestAddress } from '../../../../domain/jobs/order.js';
 import { descriptionSnippet } from '../../../../domain/search/highlight.js';
-import { formatMiles } from '../../core/format.js';
+import { formatMiles, joinFacts } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
-import { joinFacts } from '../joinFacts.js';
 import { describeDue } from '../molecules/DueLabel';
 
 export const describeAttempts = (count) =>

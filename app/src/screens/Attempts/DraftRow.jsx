@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconLabel } from '../../components/atoms/IconLabel';
+import { dotted } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { AttemptRow } from './AttemptRow';
-import { dotted, startTime } from './wording.js';
+import { startTime } from './wording.js';
 
 export function DraftRow({ draft: { id, job, photos }, title }) {
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { formatStamp } from '../../../../domain/dates.js';
 import { Button } from '../../components/atoms/Button';
+import { dotted } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useDraft } from '../../hooks/useDraft.js';
@@ -8,7 +9,7 @@ import { useJob } from '../../hooks/useJob.js';
 import { useStampedCopy } from '../../hooks/useStampedCopy.js';
 import { AttemptGone } from './detail/AttemptGone';
 import { PhotoGallery } from './photos/PhotoGallery';
-import { describeAccuracy, describeCoordinates, dotted } from './wording.js';
+import { describeAccuracy, describeCoordinates } from './wording.js';
 
 /** Shows a saved attempt's photos or, given a `draftId`, those that may still be removed. */
 export function PhotoViewerScreen({ navigation, route: { params } }) {

@@ -4,7 +4,7 @@ import { Notice } from '../../components/molecules/Notice';
 import { OfflineBanner } from '../../components/molecules/OfflineBanner';
 import { Panel } from '../../components/molecules/Panel';
 import { Screen } from '../../components/molecules/Screen';
-import { formatRecentTime, formatStampTime } from '../../core/format.js';
+import { dotted, formatRecentTime, formatStampTime } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { useDrafts } from '../../hooks/useDrafts.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
@@ -13,7 +13,7 @@ import { AttemptRow } from './AttemptRow';
 import { DraftRow } from './DraftRow';
 import { Refusal } from './Refusal';
 import { SyncLabel } from './SyncLabel';
-import { describeJob, dotted } from './wording.js';
+import { describeJob } from './wording.js';
 
 /** Everything that exists only on this phone: drafts, and attempts that the backend lacks. */
 export function UnsentScreen({ navigation }) {

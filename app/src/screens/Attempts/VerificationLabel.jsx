@@ -1,6 +1,6 @@
 import { IconLabel } from '../../components/atoms/IconLabel';
-import { formatMetres } from '../../core/format.js';
-import { VERIFICATION_ICONS, describeVerdict, dotted } from './wording.js';
+import { dotted, formatMetres } from '../../core/format.js';
+import { VERIFICATION_ICONS, describeVerdict } from './wording.js';
 
 /** "Verified · 40 m", or "Unverified" with its reason. */
 export function VerificationLabel({ attempt, ...props }) {

@@ -1,11 +1,9 @@
 import { earliestPhoto } from '../../../../domain/attempts/draftRules.js';
 import { formatStamp, localDay } from '../../../../domain/dates.js';
-import { formatMetres } from '../../core/format.js';
+import { dotted, formatMetres } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 
 export const VERIFICATION_ICONS = { verified: 'shield-check', unverified: 'shield-off-outline' };
-
-export const dotted = (parts) => parts.filter(Boolean).join(' · ');
 
 export const describeJob = (job) => dotted([job.recipientName, job.number]);
 

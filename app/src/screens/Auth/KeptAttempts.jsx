@@ -1,13 +1,13 @@
 import { earliestPhoto } from '../../../../domain/attempts/draftRules.js';
 import { IconLabel } from '../../components/atoms/IconLabel';
 import { Notice } from '../../components/molecules/Notice';
-import { formatStampTime } from '../../core/format.js';
+import { dotted, formatStampTime } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { useDrafts } from '../../hooks/useDrafts.js';
 import { useExportAttempt } from '../../hooks/useExportAttempt.js';
 import { useUnsent } from '../../hooks/useUnsent.js';
 import { AttemptRow } from '../Attempts/AttemptRow';
-import { describeJob, dotted } from '../Attempts/wording.js';
+import { describeJob } from '../Attempts/wording.js';
 
 function KeptRow({ id, job, photoId, kind, time, onExport }) {
   return (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/atoms/Icon';
 import { Text } from '../../components/atoms/Text';
 import { Touchable } from '../../components/atoms/Touchable';
-import { formatFileSize } from '../../core/format.js';
+import { dotted, formatFileSize } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { TOUCH_TARGET, space } from '../../core/theme.js';
 import { useKeptDocuments } from '../../hooks/useKeptDocuments.js';
@@ -28,7 +28,7 @@ function AttachmentRow({ attachment: { kind, fileName, mimeType, sizeBytes }, ke
       <View style={layout.fill}>
         <Text numberOfLines={2}>{fileName}</Text>
         <Text variant="caption" color="secondary">
-          {details.join(' · ')}
+          {dotted(details)}
         </Text>
       </View>
       <Icon name="chevron-right" />

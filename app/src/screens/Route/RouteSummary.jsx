@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Text } from '../../components/atoms/Text';
-import { joinFacts } from '../../components/joinFacts.js';
 import { Notice } from '../../components/molecules/Notice';
+import { joinFacts } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { TOUCH_TARGET, colors, space } from '../../core/theme.js';
 import { layout } from '../../styles/layout.js';

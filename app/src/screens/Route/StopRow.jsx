@@ -3,7 +3,7 @@ import { streetLine } from '../../../../domain/geo/address.js';
 import { Icon } from '../../components/atoms/Icon';
 import { Text } from '../../components/atoms/Text';
 import { Touchable } from '../../components/atoms/Touchable';
-import { joinFacts } from '../../components/joinFacts.js';
+import { joinFacts } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 import { colors, space } from '../../core/theme.js';
 import { layout } from '../../styles/layout.js';

@@ -2,7 +2,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isServing } from '../../../../domain/affidavit/rules.js';
 import { formatDay, formatOffset, formatStamp } from '../../../../domain/dates.js';
 import { fullAddress } from '../../../../domain/geo/address.js';
-import { formatMetres } from '../../core/format.js';
+import { dotted, formatMetres } from '../../core/format.js';
 import { t } from '../../core/i18n.js';
 
 const LONG_DATE = 'MMMM d, yyyy';
@@ -13,14 +13,12 @@ export const executedOn = (day) => say('executed', { date: formatDay(day, LONG_D
 
 /** It names the case, so that a clerk can file a page that came loose. */
 export const footer = ({ caseNumber, jobNumber }, { title, page, pages }) =>
-  [
+  dotted([
     say('pageOf', { page, pages }),
     title,
     caseNumber && `${say('caseNumber')} ${caseNumber}`,
     say('job', { number: jobNumber }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 export const attemptHeading = ({ attemptedAt }, index) =>
   say('attempt', {
