@@ -35,12 +35,16 @@ export default [
   prettier,
   {
     languageOptions: { ecmaVersion: 'latest' },
-    settings: { react: { version: '19' } },
+    settings: {
+      react: { version: '19' },
+      'import/ignore': ['node_modules', 'generated', '\\.(?!jsx?$)\\w+$'],
+    },
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
-      // These parse every dependency on each run; the bundler and the tests catch the same faults.
+      // Metro bundles an import of a name that its file lacks, which then fails only when it is used.
+      'import/named': 'error',
+      // These add much time to each run, and the bundler or the rule above catches the same faults.
       'import/namespace': 'off',
-      'import/named': 'off',
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

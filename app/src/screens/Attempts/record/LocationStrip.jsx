@@ -3,6 +3,7 @@ import { verificationOutlook } from '../../../../../domain/attempts/outlook.js';
 import { Icon } from '../../../components/atoms/Icon';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Text } from '../../../components/atoms/Text';
+import { dotted } from '../../../core/format.js';
 import { t } from '../../../core/i18n.js';
 import { colors, radius, space } from '../../../core/theme.js';
 import { useLocationReading } from '../../../hooks/useLocationReading.js';
@@ -13,7 +14,6 @@ import {
   describeAccuracy,
   describeDistance,
   describeVerdict,
-  dotted,
 } from '../wording.js';
 
 const LOOKS = {
