@@ -49,13 +49,16 @@ export function createLeafletMap(element, props) {
   if (tilesUrl) addTiles(map, tilesUrl);
 
   let drawBackground = null;
+  let frame;
   let timer;
+  function redraw() {
+    drawBackground ??= addBaseMap(map, refreshBackground);
+    drawBackground(props().allJobs, props().markers);
+  }
   function refreshBackground() {
+    cancelAnimationFrame(frame);
     clearTimeout(timer);
-    timer = setTimeout(() => {
-      drawBackground ??= addBaseMap(map, refreshBackground);
-      drawBackground(props().allJobs, props().markers);
-    }, BACKGROUND_DELAY_MS);
+    frame = requestAnimationFrame(() => (timer = setTimeout(redraw, BACKGROUND_DELAY_MS)));
   }
 
   const report = (atRest) => props().onMove({ ...map.getCenter(), zoom: map.getZoom() }, atRest);
