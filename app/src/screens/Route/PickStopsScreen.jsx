@@ -16,6 +16,7 @@ import { SearchField } from '../../components/molecules/SearchField';
 import { describePlace } from '../../components/organisms/jobCardFacts.js';
 import { t } from '../../core/i18n.js';
 import { space } from '../../core/theme.js';
+import { useFirstRows } from '../../hooks/useFirstRows.js';
 import { useHere } from '../../hooks/useHere.js';
 import { useJobResults } from '../../hooks/useJobResults.js';
 import { useRouteStops } from '../../hooks/useRouteStops.js';
@@ -27,15 +28,22 @@ function describeStop(job, today, here) {
   return `${describeDue(job, today).text} · ${job.number}\n${place}`;
 }
 
+function pickable(jobs, route, limit) {
+  const kept = [];
+  for (const job of jobs) {
+    if (kept.length === limit) break;
+    if (isOpen(job.status) || hasStop(route, job.id)) kept.push(job);
+  }
+  return kept;
+}
+
 export function PickStopsScreen({ navigation }) {
   const { route, toggle, change } = useRouteStops();
   const { here } = useHere();
   const [text, setText] = useState('');
   const found = useJobResults({ text, filters: NO_FILTERS, today: route.day });
-  const jobs = useMemo(
-    () => found?.jobs.filter((job) => isOpen(job.status) || hasStop(route, job.id)),
-    [found, route],
-  );
+  const { limit, generation, onScroll } = useFirstRows(text);
+  const jobs = useMemo(() => found && pickable(found.jobs, route, limit), [found, route, limit]);
   const picked = route.stops.length;
   const nothing = text ? 'route.picking.noMatches' : 'route.picking.none';
 
@@ -72,12 +80,13 @@ export function PickStopsScreen({ navigation }) {
         <EmptyState icon="briefcase-search-outline" title={t(nothing)} hint={t(`${nothing}Hint`)} />
       ) : (
         <FlashList
-          key={text}
+          key={generation}
           data={jobs}
           keyExtractor={(job) => job.id}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
+          onScroll={onScroll}
           renderItem={({ item: job }) => (
             <View style={styles.row}>
               <ChoiceRow

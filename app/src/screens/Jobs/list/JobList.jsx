@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listRows } from '../../../../../domain/jobs/sections.js';
+import { useFirstRows } from '../../../hooks/useFirstRows.js';
 import { JobRow } from './JobRow';
 import { SectionHeading } from './SectionHeading';
-
-// Until the user scrolls, the list is given only its first jobs, so a keystroke's cost stays flat.
-const JOBS_BEFORE_SCROLLING = 30;
 
 // FlashList holds the first visible row still while a sync changes the rows above it, and finds
 // that row by its key. So a job that moves gets a new key, lest the list follow it, and the top
@@ -22,27 +20,14 @@ const rowType = ({ job }) => (job ? 'job' : 'heading');
 // In a browser, "on-drag" also blurs the search field when the list scrolls of its own accord.
 const KEYBOARD_DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-/** A scrolled list starts afresh, at its top, when `resultKey` changes. */
-function useScrolled(resultKey) {
-  const [state, setState] = useState({ resultKey, scrolled: false, generation: 0 });
-  if (state.scrolled && state.resultKey !== resultKey) {
-    setState({ resultKey, scrolled: false, generation: state.generation + 1 });
-  }
-  const onScroll = (event) => {
-    if (state.scrolled || event.nativeEvent.contentOffset.y <= 0) return;
-    setState({ ...state, resultKey, scrolled: true });
-  };
-  return { ...state, onScroll };
-}
-
 /** Jobs under sticky section headings. `card` holds the props that all rows share. */
 export function JobList({ jobs, sections, resultKey, card, header, refreshControl }) {
   const { bottom } = useSafeAreaInsets();
-  const { scrolled, generation, onScroll } = useScrolled(resultKey);
+  const { scrolled, limit, generation, onScroll } = useFirstRows(resultKey);
   const { rows, headings } = useMemo(() => {
-    const all = listRows({ jobs, sections }, scrolled ? Infinity : JOBS_BEFORE_SCROLLING);
+    const all = listRows({ jobs, sections }, limit);
     return { rows: all, headings: all.flatMap(({ job }, index) => (job ? [] : [index])) };
-  }, [jobs, sections, scrolled]);
+  }, [jobs, sections, limit]);
 
   const renderRow = ({ item: { section, job }, target }) =>
     job && target !== 'StickyHeader' ? (
