@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { LIMITS } from '../../../../domain/limits.js';
 import { Button } from '../../components/atoms/Button';
@@ -6,6 +7,7 @@ import { OfflineBanner } from '../../components/molecules/OfflineBanner';
 import { Screen } from '../../components/molecules/Screen';
 import { SortableList } from '../../components/organisms/SortableList/SortableList';
 import { t } from '../../core/i18n.js';
+import { useHeld } from '../../hooks/useHeld.js';
 import { useNavigateTo } from '../../hooks/useNavigateTo.js';
 import { useRoutePlan } from '../../hooks/useRoutePlan.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
@@ -45,6 +47,11 @@ function Stops({ plan, onOpen }) {
   );
 }
 
+/** Under another screen, the children are not drawn again. */
+function StillWhileCovered({ children }) {
+  return useHeld(children, useIsFocused());
+}
+
 export function RouteScreen({ navigation }) {
   const plan = useRoutePlan();
   const navigateTo = useNavigateTo();
@@ -73,7 +80,9 @@ export function RouteScreen({ navigation }) {
         ),
       ]}
     >
-      <Stops plan={plan} onOpen={(jobId) => navigation.navigate('JobDetail', { jobId })} />
+      <StillWhileCovered>
+        <Stops plan={plan} onOpen={(jobId) => navigation.navigate('JobDetail', { jobId })} />
+      </StillWhileCovered>
     </Screen>
   );
 }
