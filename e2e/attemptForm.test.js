@@ -61,8 +61,9 @@ test('a draft survives a reload with its photos, time, fix and notes', async (t)
   await door.takePhotos(2);
   const reloadedAt = Date.now();
 
-  await phone.standAt(northOf(ADDRESS, 3000));
+  // Moving before the reload could give the first photo a fix that is nearer in time.
   await phone.page.reload();
+  await phone.standAt(northOf(ADDRESS, 3000));
   await phone.button('Resume').click();
   await phone.text('2 of 10').waitFor();
   assert.equal(await door.field('Notes').inputValue(), 'No answer. Left card.');
